@@ -17,8 +17,25 @@ export const DIGIT_JOINTS: Record<Digit, readonly [Vec3, Vec3, Vec3]> = {
 /** The middle of a handle held in the `grip` shape, in the arm's frame. The handle runs straight across the palm. */
 export const GRIP_CENTRE: Vec3 = [0, 65, 2.9];
 export const HANDLE_RADIUS = 1.5;
+/** The point between the nostrils in the nostril holds, in the arm's frame. The pads press on either side of it. */
+export const NOSE_IN_HAND: Vec3 = [0.8, 68, 7];
 
-const CURL = { relaxed: 20, flat: 0, prayer: 0, grip: 65, fist: 85, cup: 18, clasp: 40, interlaced: 50 };
+const CURL = {
+  relaxed: 20,
+  flat: 0,
+  prayer: 0,
+  grip: 65,
+  fist: 85,
+  cup: 18,
+  clasp: 40,
+  interlaced: 50,
+  pinch: 20,
+  point: 20,
+  nostrilsOpen: 30,
+  thumbCloses: 30,
+  ringCloses: 30,
+  bothClose: 30,
+};
 export type HandShape = keyof typeof CURL;
 
 /** Each digit joint's rotation on its parent, for a left hand that hangs palm forward; 15 in `DIGITS` order. */
