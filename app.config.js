@@ -1,0 +1,1 @@
+module.exports = { name: 'Sinew', slug: 'sinew', orientation: 'portrait', userInterfaceStyle: 'dark' };

@@ -1,0 +1,32 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { enableScreens } from 'react-native-screens';
+
+import type { Routes } from '@/lib/routes';
+import { colours } from '@/lib/theme';
+
+import { DoneScreen } from '../screens/done';
+import { PlayerScreen } from '../screens/player';
+import { Tabs } from './tabs';
+
+// Already on for phones. In a browser it takes the hidden tabs out of the keyboard's reach.
+enableScreens();
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colours.ground, card: colours.ground, primary: colours.lime },
+};
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Done" component={DoneScreen} options={{ animation: 'fade' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

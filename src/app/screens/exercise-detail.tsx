@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export function ExerciseDetailScreen() {
+  return <Screen title="ExerciseDetail" />;
+}

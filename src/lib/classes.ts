@@ -1,0 +1,7 @@
+import { clsx, type ClassValue } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+const merge = extendTailwindMerge({ extend: { theme: { borderRadius: ['card'] } } });
+
+/** Joins class names. Of two that set the same thing, the later wins. */
+export const classes = (...values: ClassValue[]) => merge(clsx(values));

@@ -1,0 +1,4 @@
+export const capitalise = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+
+/** "1 pose", "8 poses". */
+export const counted = (count: number, one: string, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;

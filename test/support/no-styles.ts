@@ -1,0 +1,2 @@
+// Jest's stand-in for the style sheet, which only Metro can compile.
+export {};
