@@ -1,6 +1,7 @@
 import { Line3, Plane, Vector3 } from 'three';
 import { onSide } from '../../rig/body-view';
-import type { Side } from '../../rig/skeleton';
+import type { Vec3 } from '../../rig/maths';
+import type { BoneName, Side } from '../../rig/skeleton';
 import type { BodyView, Handle, Surface } from '../prop';
 import { between, towards, vec, type Point } from './solids';
 
@@ -39,3 +40,9 @@ export function throughHands(body: BodyView) {
   const [left, right] = [body.grip('L').point, body.grip('R').point];
   return { centre: between(left, right), axis: towards(right, left), reach: left.distanceTo(right) / 2 };
 }
+
+/** A position in the plain form that motions read. */
+export const spot = (point: Point): Vec3 => vec(point).toArray();
+
+/** A point that rides on a bone, given by its offset from the bone's joint when the figure stands. */
+export const riding = (body: BodyView, bone: BoneName, offset: Vec3) => body.joint(bone).add(body.direction(bone, offset));

@@ -1,6 +1,7 @@
 import { Quaternion, Vector3 } from 'three';
 import { radians, type Vec3 } from '../../rig/maths';
-import type { BodyView, Handle, Piece, Prop, Surface } from '../prop';
+import type { Handle, Prop, Surface } from '../prop';
+import { Shift } from './shift';
 import { UP, vec } from './solids';
 
 export interface Placement {
@@ -10,36 +11,8 @@ export interface Placement {
   turn?: number;
 }
 
-class Shift {
-  constructor(
-    private readonly rotation: Quaternion,
-    private readonly offset: Vector3,
-  ) {}
-
-  direction = (direction: Vector3) => direction.clone().applyQuaternion(this.rotation);
-  point = (point: Vector3) => this.direction(point).add(this.offset);
-
-  piece = (piece: Piece): Piece => ({
-    ...piece,
-    position: this.point(vec(piece.position)).toArray(),
-    rotation: new Quaternion(...piece.rotation).premultiply(this.rotation).toArray(),
-  });
-
-  body = (body: BodyView): BodyView => ({
-    joint: (bone) => this.point(body.joint(bone)),
-    direction: (bone, standing) => this.direction(body.direction(bone, standing)),
-    grip: (side) => {
-      const { point, thumb, knuckles, palm } = body.grip(side);
-      const turn = this.direction;
-      return { point: this.point(point), thumb: turn(thumb), knuckles: turn(knuckles), palm: turn(palm) };
-    },
-  });
-
-  inverse() {
-    const back = this.rotation.clone().invert();
-    return new Shift(back, this.offset.clone().negate().applyQuaternion(back));
-  }
-}
+export const shiftTo = ({ at: [x, z] = [0, 0], turn = 0 }: Placement) =>
+  new Shift(new Quaternion().setFromAxisAngle(vec(UP), radians(turn)), new Vector3(x, 0, z));
 
 /** What a prop offers to motions. A `Vec3` is a position. */
 type Feature = Surface | Handle | Vec3 | number;
@@ -69,9 +42,8 @@ export function placed<Features extends Record<string, Feature>>(
   { fixed, moving }: Pick<Prop, 'fixed' | 'moving'>,
   features: Features,
 ): Prop & Features {
-  const { at: [x, z] = [0, 0], turn = 0 } = settings;
-  if (!x && !z && !turn) return { ...features, name, settings, fixed, moving };
-  const out = new Shift(new Quaternion().setFromAxisAngle(vec(UP), radians(turn)), new Vector3(x, 0, z));
+  if (!settings.at && !settings.turn) return { ...features, name, settings, fixed, moving };
+  const out = shiftTo(settings);
   const back = out.inverse();
   const shifted = Object.entries(features).map(([key, feature]) => [key, shiftFeature(feature, out, back)]);
   return {
