@@ -1,0 +1,63 @@
+// Distance field → dense half mesh → muscles and shorts → skin weights → simplified, mirrored figures.
+import { MeshoptSimplifier } from 'meshoptimizer';
+import { clamp, mix, smoothstep, type Vec3 } from '../../rig/maths';
+import { MUSCLES_PER_VERTEX, type Detail, type Figure } from '../figure';
+import { body } from '../shape/body';
+import { faceTint, hairDepth } from '../shape/head';
+import { aboveHem, belowWaist, insideShorts } from '../shape/shorts';
+import { assemble, type Half } from './assemble';
+import { musculature } from './musculature';
+import { axesOf, blur, fieldOf, interleave, normalsOf, surfaceOf, vectorAt, type Surface } from './surface';
+import { meshHalf } from './surface-nets';
+import { skinWeights } from './weights';
+
+const CELL = 0.33;
+const NAVEL_HEIGHT = 108;
+const COLLAR_HEIGHT = 152;
+const TRIANGLES: Record<Detail, number> = { clip: 76_000, fine: 220_000 };
+
+function sculptHalf(surface: Surface): Half {
+  const sampled = (valueAt: (point: Vec3) => number) => fieldOf(surface, (v) => valueAt(vectorAt(surface.position, v)));
+  const { height, across, along, flesh, inside, near } = musculature(surface);
+  const clothed = sampled((point) => smoothstep(-0.3, 0.3, insideShorts(point)));
+  const broad = blur(surface, height, 60);
+  const smoothNormal = normalsOf(surface, surface.position, 8);
+  const relief = fieldOf(surface, (v) => mix(height[v], broad[v] + 0.25, clothed[v]));
+  const position = surface.position.map((value, at) => value + smoothNormal[at] * relief[Math.floor(at / 3)]);
+  const tint = sampled((point) => (point[1] > COLLAR_HEIGHT ? faceTint(point) : 1));
+  const light = fieldOf(surface, (v) => tint[v] * (1 - clamp(1.5 * (broad[v] - height[v]), 0, 0.6) * (1 - clothed[v])));
+  const hair = sampled((point) => (point[1] > COLLAR_HEIGHT ? clamp(hairDepth(point), -2, 2) : -2));
+  return {
+    ...skinWeights(surface, smoothNormal),
+    position,
+    smoothNormal,
+    near,
+    normal: normalsOf(surface, position, 1),
+    grain: interleave([across, along, fieldOf(surface, (v) => flesh[v] * smoothstep(0.3, 0.8, inside[v])), relief]),
+    tone: interleave([flesh, light]),
+    cover: interleave([sampled(belowWaist), sampled(aboveHem), hair]),
+  };
+}
+
+/** Spends triangles on what the eye would miss: shading, painted edges, muscle borders and bending joints. */
+function simplify(surface: Surface, half: Half, triangles: number) {
+  const guarded: [field: Float32Array, weight: number][] = [
+    ...axesOf(surface, half.normal).map((axis): [Float32Array, number] => [axis, 0.3]),
+    [fieldOf(surface, (v) => half.tone[v * 2 + 1]), 0.6],
+    [fieldOf(surface, (v) => half.grain[v * 4 + 2]), 0.15],
+    [fieldOf(surface, (v) => clamp(half.cover[v * 3 + 2], -0.5, 0.5)), 0.6],
+    [fieldOf(surface, (v) => half.near.share[v * MUSCLES_PER_VERTEX]), 0.4],
+    [fieldOf(surface, (v) => half.weights.reduce((sum, field) => sum + field[v] ** 2, 0)), 2],
+  ];
+  const attributes = interleave(guarded.map(([field]) => field));
+  const weights = guarded.map(([, weight]) => weight);
+  return MeshoptSimplifier.simplifyWithAttributes(surface.triangles, half.position, 3, attributes, guarded.length, weights, null, (triangles / 2) * 3, 1, ['LockBorder', 'RegularizeLight'])[0];
+}
+
+export async function sculpt(): Promise<Record<Detail, Figure>> {
+  await MeshoptSimplifier.ready;
+  const surface = surfaceOf(meshHalf(body, CELL, NAVEL_HEIGHT));
+  const half = sculptHalf(surface);
+  const figure = (detail: Detail) => assemble(half, simplify(surface, half, TRIANGLES[detail]));
+  return { clip: figure('clip'), fine: figure('fine') };
+}
