@@ -1,4 +1,4 @@
-import { entryMs, exitMs, roundMs, type Movement } from '@/features/routines/movement';
+import { entryMs, exitMs, type Movement } from '@/features/routines/movement';
 import { stepMs, toWholeRounds, type Step, type Timeline } from '@/features/routines/timeline';
 
 /** Back goes to the previous step until this much of the work has passed, and restarts the present one after it. */

@@ -1,0 +1,37 @@
+import { exitMs } from '@/features/routines/movement';
+import type { Step } from '@/features/routines/timeline';
+
+import { stageOf } from './moment';
+import { currentStep, workElapsedMs, type Run } from './run';
+
+const TIP_MS = 7000;
+
+export const SIDE_LABELS = { left: 'Left', right: 'Right' } as const;
+export const BREATH_LABELS = { inhale: 'Inhale', exhale: 'Exhale' } as const;
+
+/** What to do now, in a word or two, when that is anything but holding the position. */
+export function instructionOf(run: Run): string | undefined {
+  const stage = stageOf(run);
+  if (stage === 'work') return undefined;
+  if (stage === 'exit') return 'Come out slowly';
+  if (currentStep(run).isSecondSide) return 'Change sides';
+  return stage === 'entry' ? 'Move in slowly' : 'Get ready';
+}
+
+/** What the step's side means, such as "Your left leg is in front". */
+export function sideNoteOf({ item, side }: Step): string | undefined {
+  return side ? item.movement.sideNote?.replaceAll('{side}', side) : undefined;
+}
+
+/** The one line of advice on screen: how to begin, then each tip in turn, then the way out. */
+export function tipOf(run: Run): string | undefined {
+  const { movement } = currentStep(run).item;
+  const stage = stageOf(run);
+  if (stage === 'lead-in') return movement.steps[0];
+  if (stage === 'exit' && movement.stepsOut) {
+    const progress = 1 - (run.endMs - run.elapsedMs) / exitMs(movement);
+    return movement.stepsOut[Math.floor(progress * movement.stepsOut.length)];
+  }
+  const tips = movement.refType === 'stretch' ? movement.tips : [...movement.steps.slice(1), ...movement.tips];
+  return tips[Math.floor(workElapsedMs(run) / TIP_MS) % tips.length];
+}

@@ -1,0 +1,35 @@
+import type { Clip } from '@/data/media-types';
+
+import { stageOf } from './moment';
+import { currentStep, isPlaying, type Run } from './run';
+import { isPacedByVideo, type Session } from './session';
+
+export interface Picture {
+  clip?: Clip;
+  entry?: Clip;
+  loop: boolean;
+  mirrored: boolean;
+  paused: boolean;
+  seek?: Session['seek'];
+}
+
+function clipsOf(run: Run): Pick<Picture, 'clip' | 'entry' | 'loop'> {
+  const { item, marker } = currentStep(run);
+  const { media } = item.movement;
+  if (marker) return { clip: marker.clip, loop: false };
+  if (media?.kind !== 'hold') return { clip: media?.kind === 'loop' ? media.loop : undefined, loop: true };
+  if (stageOf(run) === 'exit') return { clip: media.exit, loop: false };
+  return { entry: media.entry, clip: media.hold, loop: true };
+}
+
+/** What the video should show. Clips show the left side, except a flow's, in which the figure really changes side. */
+export function pictureOf({ run, seek }: Session): Picture {
+  const { side, marker } = currentStep(run);
+  const stage = stageOf(run);
+  return {
+    ...clipsOf(run),
+    mirrored: side === 'right' && !marker,
+    paused: !isPlaying(run) || (stage === 'lead-in' && isPacedByVideo(run)),
+    seek: stage === 'exit' ? undefined : seek,
+  };
+}

@@ -1,0 +1,9 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export interface HapticService {
+  tap(): Promise<void>;
+}
+
+export const hapticService: HapticService = {
+  tap: () => impactAsync(ImpactFeedbackStyle.Light),
+};
