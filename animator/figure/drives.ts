@@ -19,9 +19,7 @@ const LIMBS = SIDES.map((side) => {
   return { first, arm: of('arm'), forearm: of('forearm'), thigh: of('thigh'), shin: of('shin'), foot: of('foot') };
 });
 const PARENT = BONES.map(({ parent }) => (parent ? BONE[parent] : 0));
-const ALONG = BONES.map(({ spread }) =>
-  new Vector3(0, -1, 0).applyAxisAngle(new Vector3(0, 0, 1), radians(spread)),
-);
+const ALONG = BONES.map(({ spread }) => new Vector3(0, -1, 0).applyAxisAngle(new Vector3(0, 0, 1), radians(spread)));
 
 const values = new Float64Array(DRIVES.length);
 const rotation = new Quaternion();

@@ -33,7 +33,8 @@ function placeSkinBones(bones: Float64Array) {
     const joint = SKIN_BONES[bone].follows * BONE_STRIDE + 4;
     const bind = bone * 3;
     for (let axis = 0, row = at; axis < 3; axis++, row += 4) {
-      const turned = m[row] * BIND_JOINTS[bind] + m[row + 1] * BIND_JOINTS[bind + 1] + m[row + 2] * BIND_JOINTS[bind + 2];
+      const turned =
+        m[row] * BIND_JOINTS[bind] + m[row + 1] * BIND_JOINTS[bind + 1] + m[row + 2] * BIND_JOINTS[bind + 2];
       m[row + 3] = bones[joint + axis] - turned;
     }
   }
@@ -56,7 +57,9 @@ export function skin(
   for (let i = 0; i < vertices.length; i++) {
     const vertex = vertices[i];
     const at = vertex * 3;
-    let x = bind[at], y = bind[at + 1], z = bind[at + 2];
+    let x = bind[at],
+      y = bind[at + 1],
+      z = bind[at + 2];
     for (let morph = morphStart[vertex], end = morphStart[vertex + 1]; morph < end; morph++) {
       const drive = drives[morphDrive[morph]];
       x += drive * morphOffset[morph * 3];
@@ -64,22 +67,33 @@ export function skin(
       z += drive * morphOffset[morph * 3 + 2];
     }
 
-    const first = weightStart[vertex], end = weightStart[vertex + 1];
+    const first = weightStart[vertex],
+      end = weightStart[vertex + 1];
     if (end - first === 1) {
       const b = weightBone[first] * STRIDE;
       position[at] = m[b] * x + m[b + 1] * y + m[b + 2] * z + m[b + 3];
       position[at + 1] = m[b + 4] * x + m[b + 5] * y + m[b + 6] * z + m[b + 7];
       position[at + 2] = m[b + 8] * x + m[b + 9] * y + m[b + 10] * z + m[b + 11];
       if (!normal) continue;
-      const nx = bindNormal[at], ny = bindNormal[at + 1], nz = bindNormal[at + 2];
+      const nx = bindNormal[at],
+        ny = bindNormal[at + 1],
+        nz = bindNormal[at + 2];
       normal[at] = m[b] * nx + m[b + 1] * ny + m[b + 2] * nz;
       normal[at + 1] = m[b + 4] * nx + m[b + 5] * ny + m[b + 6] * nz;
       normal[at + 2] = m[b + 8] * nx + m[b + 9] * ny + m[b + 10] * nz;
       continue;
     }
 
-    const cx = core[at], cy = core[at + 1], cz = core[at + 2];
-    let px = 0, py = 0, pz = 0, qx = 0, qy = 0, qz = 0, qw = 0;
+    const cx = core[at],
+      cy = core[at + 1],
+      cz = core[at + 2];
+    let px = 0,
+      py = 0,
+      pz = 0,
+      qx = 0,
+      qy = 0,
+      qz = 0,
+      qw = 0;
     for (let entry = first; entry < end; entry++) {
       const b = weightBone[entry] * STRIDE;
       const share = weight[entry];
@@ -95,12 +109,16 @@ export function skin(
     x -= cx;
     y -= cy;
     z -= cz;
-    let tx = scale * (qy * z - qz * y), ty = scale * (qz * x - qx * z), tz = scale * (qx * y - qy * x);
+    let tx = scale * (qy * z - qz * y),
+      ty = scale * (qz * x - qx * z),
+      tz = scale * (qx * y - qy * x);
     position[at] = px + x + qw * tx + (qy * tz - qz * ty);
     position[at + 1] = py + y + qw * ty + (qz * tx - qx * tz);
     position[at + 2] = pz + z + qw * tz + (qx * ty - qy * tx);
     if (!normal) continue;
-    const nx = bindNormal[at], ny = bindNormal[at + 1], nz = bindNormal[at + 2];
+    const nx = bindNormal[at],
+      ny = bindNormal[at + 1],
+      nz = bindNormal[at + 2];
     tx = scale * (qy * nz - qz * ny);
     ty = scale * (qz * nx - qx * nz);
     tz = scale * (qx * ny - qy * nx);

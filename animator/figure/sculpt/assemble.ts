@@ -43,7 +43,10 @@ function morphsAt({ position, smoothNormal }: Half, vertex: number) {
     const offset = offsetAt(point, normal);
     if (offset.every((part) => Math.abs(part) < 0.005)) return [];
     if (point[0] !== 0) return [{ drive, offset }];
-    return [drive, OPPOSITE_DRIVE[drive]].map((either) => ({ drive: either, offset: [0, offset[1] / 2, offset[2] / 2] }));
+    return [drive, OPPOSITE_DRIVE[drive]].map((either) => ({
+      drive: either,
+      offset: [0, offset[1] / 2, offset[2] / 2],
+    }));
   });
 }
 
@@ -82,7 +85,8 @@ export function assemble(half: Half, triangles: Uint32Array): Figure {
   );
   const morphs = bothSides(
     (vertex) => morphsAt(half, vertex),
-    (list) => list.map(({ drive, offset: [x, y, z] }) => ({ drive: OPPOSITE_DRIVE[drive], offset: [-x, y, z] as const })),
+    (list) =>
+      list.map(({ drive, offset: [x, y, z] }) => ({ drive: OPPOSITE_DRIVE[drive], offset: [-x, y, z] as const })),
   );
   const bones = bothSides(
     (vertex) => mainBone(weights[leftSlot[vertex]], half.position[vertex * 3] === 0),

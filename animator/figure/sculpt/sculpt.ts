@@ -51,7 +51,18 @@ function simplify(surface: Surface, half: Half, triangles: number) {
   ];
   const attributes = interleave(guarded.map(([field]) => field));
   const weights = guarded.map(([, weight]) => weight);
-  return MeshoptSimplifier.simplifyWithAttributes(surface.triangles, half.position, 3, attributes, guarded.length, weights, null, (triangles / 2) * 3, 1, ['LockBorder', 'RegularizeLight'])[0];
+  return MeshoptSimplifier.simplifyWithAttributes(
+    surface.triangles,
+    half.position,
+    3,
+    attributes,
+    guarded.length,
+    weights,
+    null,
+    (triangles / 2) * 3,
+    1,
+    ['LockBorder', 'RegularizeLight'],
+  )[0];
 }
 
 export async function sculpt(): Promise<Record<Detail, Figure>> {

@@ -14,7 +14,11 @@ export function meshHalf(solid: Solid, cell: number, startHeight: number) {
   const sample = (key: number) => {
     let distance = samples.get(key);
     if (distance === undefined) {
-      distance = solid([Math.abs(coordinate(key, 0) - 0.5) * cell, coordinate(key, 1) * cell, coordinate(key, 2) * cell]);
+      distance = solid([
+        Math.abs(coordinate(key, 0) - 0.5) * cell,
+        coordinate(key, 1) * cell,
+        coordinate(key, 2) * cell,
+      ]);
       samples.set(key, distance);
     }
     return distance;
@@ -54,7 +58,12 @@ export function meshHalf(solid: Solid, cell: number, startHeight: number) {
       sum[v] += dv;
       crossings++;
       const owner = key + du * STEP[u] + dv * STEP[v];
-      const quad = [vertexIn(owner), vertexIn(owner - STEP[u]), vertexIn(owner - STEP[u] - STEP[v]), vertexIn(owner - STEP[v])];
+      const quad = [
+        vertexIn(owner),
+        vertexIn(owner - STEP[u]),
+        vertexIn(owner - STEP[u] - STEP[v]),
+        vertexIn(owner - STEP[v]),
+      ];
       if (owner === key) quads.push(...(from < 0 ? quad : quad.reverse()));
     }
     const x = onMidline ? 0 : (coordinate(key, 0) - 0.5 + sum[0] / crossings) * cell;

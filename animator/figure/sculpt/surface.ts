@@ -27,7 +27,14 @@ export function surfaceOf({ position, quads }: { position: Float32Array; quads: 
     }
   }
   const vertices = new Uint32Array(count).map((_, vertex) => vertex);
-  return { count, position, triangles, vertices, neighbourStart: startsOf(rings), neighbours: Uint32Array.from(rings.flat()) };
+  return {
+    count,
+    position,
+    triangles,
+    vertices,
+    neighbourStart: startsOf(rings),
+    neighbours: Uint32Array.from(rings.flat()),
+  };
 }
 
 /** Where each list starts when they are laid end to end, and then where the last one ends. */
@@ -37,7 +44,11 @@ export function startsOf(lists: readonly (readonly unknown[])[]) {
   return starts;
 }
 
-export const vectorAt = (vectors: Float32Array, v: number): Vec3 => [vectors[v * 3], vectors[v * 3 + 1], vectors[v * 3 + 2]];
+export const vectorAt = (vectors: Float32Array, v: number): Vec3 => [
+  vectors[v * 3],
+  vectors[v * 3 + 1],
+  vectors[v * 3 + 2],
+];
 
 export function fieldOf({ count }: Surface, valueAt: (vertex: number) => number): Float32Array {
   const field = new Float32Array(count);
@@ -68,7 +79,8 @@ export function blur(surface: Surface, field: Float32Array, rounds: number, wher
   let from = field.slice();
   let to = field.slice();
   for (let round = 0; round < rounds; round++) {
-    for (let i = 0; i < where.length; i++) to[where[i]] = 0.1 * from[where[i]] + 0.9 * meanAround(surface, from, where[i]);
+    for (let i = 0; i < where.length; i++)
+      to[where[i]] = 0.1 * from[where[i]] + 0.9 * meanAround(surface, from, where[i]);
     [from, to] = [to, from];
   }
   return from;
@@ -77,7 +89,9 @@ export function blur(surface: Surface, field: Float32Array, rounds: number, wher
 /** Blurs points or directions. Those on the midline stay in its plane. */
 export function blurVectors(surface: Surface, vectors: Float32Array, rounds: number, where = surface.vertices) {
   const offMidline = where.filter((vertex) => surface.position[vertex * 3] !== 0);
-  return interleave(axesOf(surface, vectors).map((field, axis) => blur(surface, field, rounds, axis ? where : offMidline)));
+  return interleave(
+    axesOf(surface, vectors).map((field, axis) => blur(surface, field, rounds, axis ? where : offMidline)),
+  );
 }
 
 /** The vertices within so many edges of `seed`. */

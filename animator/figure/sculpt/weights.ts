@@ -70,7 +70,11 @@ function sharesAt(p: Vec3): Shares {
   return [...legShares(p, inLeg), ...trunkShares(p, 1 - inLeg)];
 }
 
-const between = (a: Vec3, b: Vec3, share: number): Vec3 => [mix(a[0], b[0], share), mix(a[1], b[1], share), mix(a[2], b[2], share)];
+const between = (a: Vec3, b: Vec3, share: number): Vec3 => [
+  mix(a[0], b[0], share),
+  mix(a[1], b[1], share),
+  mix(a[2], b[2], share),
+];
 
 function coreAt(p: Vec3): Vec3 {
   const inTrunk: Vec3 = [p[0] * 0.7 * smoothstep(158, 148, p[1]), p[1], mix(-2, p[2], 0.4)];
@@ -82,7 +86,11 @@ function coreAt(p: Vec3): Vec3 {
 
 /** Fingers and toes are too far from their limb's axis to turn about it, so they turn about a point just under the skin. */
 function extremity(p: Vec3) {
-  return p[1] < 72 ? smoothstep(5, 10, p[2]) * smoothstep(20, 12, p[1]) : p[0] > 36 ? smoothstep(58, 60, ARM.toLocal(p)[1]) : 0;
+  return p[1] < 72
+    ? smoothstep(5, 10, p[2]) * smoothstep(20, 12, p[1])
+    : p[0] > 36
+      ? smoothstep(58, 60, ARM.toLocal(p)[1])
+      : 0;
 }
 
 export function skinWeights(surface: Surface, normal: Float32Array) {
@@ -100,7 +108,9 @@ export function skinWeights(surface: Surface, normal: Float32Array) {
   });
   return {
     /** One field for each of `SKIN_BONES`. */
-    weights: fields.map((field) => (girdles.some((vertex) => field[vertex] > 0) ? blur(surface, field, 50, girdles) : field)),
+    weights: fields.map((field) =>
+      girdles.some((vertex) => field[vertex] > 0) ? blur(surface, field, 50, girdles) : field,
+    ),
     core: blurVectors(surface, core, 50, girdles),
   };
 }

@@ -4,9 +4,23 @@ import { smoothstep, type Vec3 } from '../../rig/maths';
 import { chain, type Shares } from './shares';
 import { blend, cone, loft } from './solids';
 
-const palm = loft([[55.5, 2.6, 2.5, 1.7, 1.7], [59, 3.7, 3.8, 1.8, 1.5], [63, 4.1, 4.2, 1.3, 1.4], [67, 4.1, 4, 1.2, 1.2]], 3);
+const palm = loft(
+  [
+    [55.5, 2.6, 2.5, 1.7, 1.7],
+    [59, 3.7, 3.8, 1.8, 1.5],
+    [63, 4.1, 4.2, 1.3, 1.4],
+    [67, 4.1, 4, 1.2, 1.2],
+  ],
+  3,
+);
 
-const TIPS: Record<Digit, Vec3> = { thumb: [8.6, 66.6, 0.7], index: [4.4, 74.3, 0.3], middle: [1.4, 75.3, 0.3], ring: [-1.5, 74.6, 0.3], little: [-4.3, 72.6, 0.3] };
+const TIPS: Record<Digit, Vec3> = {
+  thumb: [8.6, 66.6, 0.7],
+  index: [4.4, 74.3, 0.3],
+  middle: [1.4, 75.3, 0.3],
+  ring: [-1.5, 74.6, 0.3],
+  little: [-4.3, 72.6, 0.3],
+};
 
 function digit(q: Vec3, name: Digit) {
   const [root, middle] = DIGIT_JOINTS[name];

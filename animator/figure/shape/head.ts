@@ -2,7 +2,17 @@
 import { smoothstep, type Vec3 } from '../../rig/maths';
 import { blend, carve, centred, cone, ellipsoid, loft } from './solids';
 
-const face = loft(centred([[157.2, 2.6, 9.4, -5], [159, 4.8, 9.7, -1], [162, 6.2, 9.6, 2], [166, 6.7, 9.6, 5], [170, 7, 9.6, 6], [174, 6, 8.6, 6]]), 2.2);
+const face = loft(
+  centred([
+    [157.2, 2.6, 9.4, -5],
+    [159, 4.8, 9.7, -1],
+    [162, 6.2, 9.6, 2],
+    [166, 6.7, 9.6, 5],
+    [170, 7, 9.6, 6],
+    [174, 6, 8.6, 6],
+  ]),
+  2.2,
+);
 
 export function head(p: Vec3) {
   let d = blend(ellipsoid(p, [0, 171, 0.2], [7.7, 8, 9.8]), face(p), 1.5);

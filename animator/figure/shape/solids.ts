@@ -73,7 +73,8 @@ export function loft(sections: readonly Section[], squareness = 2): Solid {
     const z = Math.abs(point[2] - (table[at + 2] - table[at + 3]) / 2);
     const wide = (2 * x) / (table[at] + table[at + 1]);
     const deep = (2 * z) / (table[at + 2] + table[at + 3]);
-    const scaled = squareness === 2 ? length(wide, deep) : (wide ** squareness + deep ** squareness) ** (1 / squareness);
+    const scaled =
+      squareness === 2 ? length(wide, deep) : (wide ** squareness + deep ** squareness) ** (1 / squareness);
     return carve(length(x, z) * (1 - 1 / scaled), Math.min(point[1] - start, end - point[1]), 1.5);
   };
 }
