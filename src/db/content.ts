@@ -1,4 +1,4 @@
-import { catalogue } from '@/data/catalogue';
+import { catalogue, CONTENT_VERSION } from '@/data/catalogue';
 import type { RoutineItem } from '@/data/schema';
 
 function indexed<Row extends { id: string }>(kind: string, all: Row[]) {
@@ -17,6 +17,7 @@ function indexed<Row extends { id: string }>(kind: string, all: Row[]) {
 }
 
 export const content = {
+  version: CONTENT_VERSION,
   muscles: indexed('muscle', catalogue.muscles),
   exercises: indexed('exercise', catalogue.exercises),
   stretches: indexed('stretch', catalogue.stretches),

@@ -4,17 +4,19 @@ import * as StoreReview from 'expo-store-review';
 export interface ReviewService {
   /** Asks for the system's review sheet. False where there is none. */
   showSheet(): Promise<boolean>;
-  /** The store page named in the app config. */
-  storeUrl(): string | null;
-  openUrl(url: string): Promise<unknown>;
+  /** False where the app config names no store page. */
+  openStorePage(): Promise<boolean>;
 }
 
 export const deviceReview: ReviewService = {
   async showSheet() {
-    if (!(await StoreReview.isAvailableAsync())) return false;
-    await StoreReview.requestReview();
-    return true;
+    const available = await StoreReview.isAvailableAsync();
+    if (available) await StoreReview.requestReview();
+    return available;
   },
-  storeUrl: StoreReview.storeUrl,
-  openUrl: openURL,
+  async openStorePage() {
+    const url = StoreReview.storeUrl();
+    if (url) await openURL(url);
+    return Boolean(url);
+  },
 };
