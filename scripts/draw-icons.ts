@@ -4,26 +4,26 @@ import sharp from 'sharp';
 import { colours } from '../src/lib/theme';
 
 const STEPS = 240;
-const BOWL = { width: 0.27, height: 0.225, sweep: Math.PI * 1.36 };
-const FIBRE = { spacing: 0.088, thickness: 0.068 };
+const LENGTH = 2.15;
+const FIBRE = { spacing: 0.088, thickness: 0.066 };
 
-/** The S's centre line, from its upper tip (0) to its lower tip (1), in a unit square about the origin. */
-function spine(along: number) {
-  const half = along < 0.5 ? -1 : 1;
-  const turn = Math.abs(along * 2 - 1) * BOWL.sweep;
-  // The two bowls would meet on the level; this tips their join into the diagonal of a letter.
-  const slope = 0.085 * Math.sin(turn) * Math.exp(-turn * turn * 0.45);
-  return { x: half * BOWL.width * Math.sin(turn), y: half * (BOWL.height * (1 - Math.cos(turn)) + slope) };
-}
+/** The S's direction, from its upper tip (-1) to its lower tip (1): a straight diagonal that curls into two bowls. */
+const headingAt = (along: number) => 0.3 + 5.1 * (Math.hypot(along, 0.34) - 0.34);
 
+/** A line beside the S's centre, in a unit square about the origin. */
 function edge(offset: number) {
-  return Array.from({ length: STEPS + 1 }, (_, step) => {
-    const along = step / STEPS;
-    const [before, here, after] = [along - 1e-4, along, along + 1e-4].map(spine);
-    const heading = Math.atan2(after.y - before.y, after.x - before.x);
-    const reach = offset * Math.sin(Math.PI * along) ** 0.85;
-    return `${here.x - Math.sin(heading) * reach},${here.y + Math.cos(heading) * reach}`;
-  });
+  const half = (direction: number) => {
+    let [x, y] = [0, 0];
+    return Array.from({ length: STEPS }, (_, step) => {
+      const along = (step + 1) / STEPS;
+      const heading = headingAt(along);
+      x += (direction * Math.cos(heading) * LENGTH) / 2 / STEPS;
+      y += (direction * Math.sin(heading) * LENGTH) / 2 / STEPS;
+      const reach = offset * Math.cos((along * Math.PI) / 2) ** 0.85;
+      return `${x - Math.sin(heading) * reach},${y + Math.cos(heading) * reach}`;
+    });
+  };
+  return [...half(-1).reverse(), ...half(1)];
 }
 
 const fibres = [-1, 0, 1].map((lane) => {

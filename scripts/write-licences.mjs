@@ -11,7 +11,7 @@ function libraryNotice(name) {
   const folder = `node_modules/${name}`;
   const file = readdirSync(folder).find((entry) => /^licen[cs]e(\.\w+)?$/i.test(entry));
   const { license } = JSON.parse(read(`${folder}/package.json`));
-  return { name, licence: `${license} licence`, text: file ? read(`${folder}/${file}`) : '' };
+  return { name, licence: `${license.split(' ')[0]} licence`, text: file ? read(`${folder}/${file}`) : '' };
 }
 
 /** A licence's terms without its owner's name, one line to a paragraph. */
