@@ -1,39 +1,34 @@
 // The left hand, in the arm's frame.
-import { DIGIT_JOINTS, DIGITS, type Digit } from '../../rig/hand-shapes';
-import { smoothstep, type Vec3 } from '../../rig/maths';
-import { chain, type Shares } from './shares';
-import { blend, cone, loft } from './solids';
+import { PALM_PLANE } from '../../rig/hand-shapes';
+import type { Vec3 } from '../../rig/maths';
+import { FINGERS, THUMB } from './hand-digits';
+import { blend, carve, cone, ellipsoid } from './solids';
 
-const palm = loft(
-  [
-    [55.5, 2.6, 2.5, 1.7, 1.7],
-    [59, 3.7, 3.8, 1.8, 1.5],
-    [63, 4.1, 4.2, 1.3, 1.4],
-    [67, 4.1, 4, 1.2, 1.2],
-  ],
-  3,
-);
+export { handShares } from './hand-weights';
 
-const TIPS: Record<Digit, Vec3> = {
-  thumb: [8.6, 66.6, 0.7],
-  index: [4.4, 74.3, 0.3],
-  middle: [1.4, 75.3, 0.3],
-  ring: [-1.5, 74.6, 0.3],
-  little: [-4.3, 72.6, 0.3],
-};
-
-function digit(q: Vec3, name: Digit) {
-  const [root, middle] = DIGIT_JOINTS[name];
-  if (name !== 'thumb') return cone(q, root, TIPS[name], 1.05, 0.8);
-  return Math.min(cone(q, root, middle, 1.8, 1.15), cone(q, middle, TIPS.thumb, 1.15, 0.9));
+function palm(q: Vec3) {
+  let back = Infinity;
+  let pads = Infinity;
+  for (const { root } of FINGERS) {
+    const [out, down, forward] = root;
+    back = blend(back, cone(q, [out * 0.42, 57.5, -0.25], [out, down - 0.15, forward - 0.3], 1.15, 0.95), 1.2);
+    pads = blend(pads, ellipsoid(q, [out, down + 0.2, 0.85], [1.15, 1.6, 0.7]), 0.7);
+  }
+  const hollow = ellipsoid(q, [0, 62.2, 0], [3.9, 4.8, 1.3]);
+  const heel = blend(
+    ellipsoid(q, [-2.5, 61.4, 0.3], [1.55, 3.9, 1.4]),
+    ellipsoid(q, [-0.6, 58.8, 0.35], [2.5, 2.3, 1.48]),
+    0.6,
+  );
+  return blend(blend(blend(back, hollow, 0.5), pads, 0.6), heel, 0.7);
 }
 
-export const hand = (q: Vec3) => blend(palm(q), Math.min(...DIGITS.map((name) => digit(q, name))), 0.8);
-
-/** How the hand and its digits share a point of skin beyond the wrist. The shares sum to 1. */
-export function handShares(q: Vec3): Shares {
-  const name = DIGITS.reduce((best, next) => (digit(q, next) < digit(q, best) ? next : best));
-  const past = (joint: number) => smoothstep(-1, 1, q[1] - DIGIT_JOINTS[name][joint][1]);
-  const inDigit = name === 'thumb' ? smoothstep(2.5, 5.5, q[0]) * smoothstep(1.4, 0.3, digit(q, name)) : past(0);
-  return chain(1, [['hand', inDigit], [`${name}1`, past(1)], [`${name}2`, past(2)], [`${name}3`]]);
+export function hand(q: Vec3) {
+  let fingers = Infinity;
+  for (const finger of FINGERS) fingers = Math.min(fingers, finger.distance(q));
+  const ball = ellipsoid(q, [2.1, 60.6, 0.25], [2.1, 2.8, 1.55]);
+  const web = cone(q, [4.7, 62.6, 0.2], [3, 63.3, 0], 1, 1.1);
+  const thumb = blend(THUMB.distance(q), blend(ball, web, 0.8), 0.5);
+  const whole = blend(blend(palm(q), fingers, 0.4), thumb, 0.6);
+  return carve(whole, PALM_PLANE + 0.04 - q[2], 0.25);
 }
