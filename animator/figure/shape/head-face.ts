@@ -70,7 +70,7 @@ function eyebrow(x: number, y: number) {
 }
 
 /** Soft paint for the brows, eyes, nostrils and lips: 1 leaves the skin as it is and 0 is black. */
-export function faceTint(p: Vec3) {
+export function facePaint(p: Vec3) {
   const [x, y, z] = p;
   if (z < 5 || y < 159 || y > 171) return 1;
   const lashes = 0.75 * mound((y - upperLid(x)) / 0.19) * smoothstep(1.4, 2, x) * smoothstep(4.9, 4.4, x);

@@ -1,12 +1,11 @@
 // The head's left half, as a signed distance in bind coordinates.
-import { smoothstep, type Vec3 } from '../../rig/maths';
+import { clamp, smoothstep, type Vec3 } from '../../rig/maths';
 import { curve, mound } from './head-curves';
 import { withEar } from './head-ear';
-import { faceRelief, withEye, withNose } from './head-face';
+import { facePaint, faceRelief, withEye, withNose } from './head-face';
 import { hairThickness } from './head-hair';
 import { blend, carve, ellipsoid, length } from './solids';
 
-export { faceTint } from './head-face';
 export { hairDepth } from './head-hair';
 
 // The mask is the face without its features: at each height, half a rounded oval in front of the ears.
@@ -60,4 +59,21 @@ export function head(p: Vec3) {
   distance += (temple + cheekHollow) * smoothstep(3, 5, x) - hairThickness(p);
   if (z > 4) return withNose(withEye(distance, p), p);
   return x > 4 ? withEar(distance, p) : distance;
+}
+
+const PROBES: Vec3[] = [
+  [0.4, 0, 0],
+  [-0.4, 0, 0],
+  [0, 0.4, 0],
+  [0, -0.4, 0],
+  [0, 0, 0.4],
+  [0, 0, -0.4],
+];
+
+/** The face's paint, and shade in the folds of the ears, eyes and hair: 1 leaves the skin as it is and 0 is black. */
+export function faceTint(p: Vec3) {
+  const around = PROBES.reduce((sum, [x, y, z]) => sum + head([Math.abs(p[0] + x), p[1] + y, p[2] + z]), 0);
+  const here = head(p);
+  const hollow = (here - around / PROBES.length) * smoothstep(0.3, 0.1, here);
+  return facePaint(p) * (1 - clamp(3.5 * hollow, 0, 0.4));
 }
