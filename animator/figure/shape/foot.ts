@@ -15,7 +15,7 @@ const TOES = [
   const root: Vec3 = [rootOut, SOLE - radius - 0.45, rootForward];
   const knuckle: Vec3 = [tipOut, SOLE - 1.05 - 0.35 * radius, tipForward - 1.7];
   const tip: Vec3 = [tipOut, SOLE - 0.85 * radius, tipForward];
-  return (q: Vec3) => Math.min(cone(q, root, knuckle, radius + 0.1, radius * 0.95), cone(q, knuckle, tip, radius * 0.95, radius));
+  return (q: Vec3) => Math.min(cone(q, root, knuckle, radius, radius * 0.96), cone(q, knuckle, tip, radius * 0.96, radius));
 });
 
 function ankle(q: Vec3) {
@@ -35,6 +35,6 @@ export function foot(q: Vec3) {
   const hindfoot = blend(blend(heel, tendon, 1.2), ankle(q), 1.2);
   const arched = carve(blend(hindfoot, forefoot, 1.4), ellipsoid(q, [-3.2, 94.8, 5.6], [3.8, 2.2, 5]), 1.2);
   let toes = Infinity;
-  for (const toe of TOES) toes = blend(toes, toe(q), 0.2);
-  return carve(blend(arched, toes, 0.9), SOLE - q[1], 0.4);
+  for (const toe of TOES) toes = blend(toes, toe(q), 0.22);
+  return carve(blend(arched, toes, 0.7), SOLE - q[1], 0.4);
 }

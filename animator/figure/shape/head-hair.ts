@@ -40,7 +40,7 @@ export function hairThickness(p: Vec3) {
   const body = 0.14 + 0.3 * smoothstep(165, 173, y) + 0.6 * top + 0.65 * quiff;
   // Locks run from the forehead to the nape like lines of longitude, and wave a little on the way.
   const across = 15 * Math.atan2(x, Math.hypot(y - 165, 0.45 * z));
-  const wave = across + 0.9 * Math.sin(0.55 * z + 0.6 * across) * smoothstep(0, 2, x);
-  const locks = (0.07 * Math.cos(2.3 * wave) + 0.04 * Math.cos(3.9 * wave + 0.4 * z)) * smoothstep(168, 176, y);
+  const wave = across + 0.5 * Math.sin(0.35 * z + 0.6 * across) * smoothstep(0, 2, x);
+  const locks = (0.08 * Math.cos(2.3 * wave) + 0.04 * Math.cos(3.9 * wave + 0.4 * z)) * smoothstep(169, 177.5, y);
   return (body + locks) * (0.2 * smoothstep(-0.2, 0.7, inside) + 0.8 * smoothstep(-0.2, 2.2, inside));
 }
