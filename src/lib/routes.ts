@@ -23,7 +23,7 @@ export type TabRoutes = Record<TabName, NavigatorScreenParams<TabStackRoutes> | 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Player: { routineId: string };
-  Done: { routineId: string; activeSec: number };
+  Done: { routineId: string; activeSec: number; finishedItems: number; workedMs: Record<string, number> };
 };
 
 export type Routes = TabStackRoutes & RootRoutes;

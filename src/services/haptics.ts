@@ -4,6 +4,6 @@ export interface HapticService {
   tap(): Promise<void>;
 }
 
-export const hapticService: HapticService = {
+export const deviceHaptics: HapticService = {
   tap: () => impactAsync(ImpactFeedbackStyle.Light),
 };

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { enableScreens } from 'react-native-screens';
 
+import { useMidnightRollover } from '@/features/allowance/hooks/useMidnightRollover';
 import type { Routes } from '@/lib/routes';
 import { colours } from '@/lib/theme';
 
@@ -20,6 +21,7 @@ const theme: Theme = {
 };
 
 export function RootNavigator() {
+  useMidnightRollover();
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

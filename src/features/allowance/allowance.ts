@@ -1,10 +1,6 @@
 import type { DateTime } from 'luxon';
 
-export interface DailyAllowance {
-  date: string;
-  freeUsedRoutineId: string | null;
-  adUnlockedRoutineIds: string[];
-}
+import type { DailyAllowance } from '@/db/user-schema';
 
 /** `free` means that starting the routine would use the day's free slot. */
 export type RoutineAccess = 'free' | 'unlocked' | 'locked';

@@ -5,7 +5,7 @@ import { currentStep, isPlaying, type Run } from './run';
 import { isPacedByVideo, type Session } from './session';
 
 export interface Picture {
-  clip?: Clip;
+  clip: Clip;
   entry?: Clip;
   loop: boolean;
   mirrored: boolean;
@@ -17,8 +17,9 @@ function clipsOf(run: Run): Pick<Picture, 'clip' | 'entry' | 'loop'> {
   const { item, marker } = currentStep(run);
   const { media } = item.movement;
   if (marker) return { clip: marker.clip, loop: false };
-  if (media?.kind !== 'hold') return { clip: media?.kind === 'loop' ? media.loop : undefined, loop: true };
-  if (stageOf(run) === 'exit') return { clip: media.exit, loop: false };
+  if (media.kind === 'loop') return { clip: media.loop, loop: true };
+  if (media.kind !== 'hold') throw new Error(`"${item.movement.id}" has no video that a routine can play.`);
+  if (media.exit && stageOf(run) === 'exit') return { clip: media.exit, loop: false };
   return { entry: media.entry, clip: media.hold, loop: true };
 }
 

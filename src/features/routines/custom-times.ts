@@ -1,11 +1,5 @@
 import type { Routine } from '@/data/schema';
-
-export interface CustomTime {
-  routineId: string;
-  itemIndex: number;
-  refId: string;
-  seconds: number;
-}
+import type { CustomTime } from '@/db/user-schema';
 
 export const STEP_SEC = 5;
 export const MIN_SEC = 10;

@@ -1,11 +1,13 @@
 import type { Media } from '@/data/media-types';
-import type { BreathPhase, Catalogue, RoutineItem, Stretch } from '@/data/schema';
+import type { BreathPhase, RoutineItem, Stretch } from '@/data/schema';
+import type { movementFor } from '@/db/content';
 
-export type MovementRef = Pick<RoutineItem, 'refType' | 'refId'>;
+type MovementRef = Pick<RoutineItem, 'refType' | 'refId'>;
 
 /** The content that routines refer to. */
-export interface MovementLibrary extends Pick<Catalogue, 'stretches' | 'poses' | 'breathing'> {
-  media: Record<string, Media>;
+export interface MovementLibrary {
+  movementFor: typeof movementFor;
+  mediaFor: (videoAsset: string) => Media;
 }
 
 /** A stretch, a pose or a breathing exercise, in the one shape that a routine needs. */
@@ -17,35 +19,26 @@ export interface Movement extends Pick<
   sanskritName?: string;
   stepsOut?: string[];
   phases?: BreathPhase[];
-  media?: Media;
+  media: Media;
 }
 
 const BREATHING_BLANKS = { sided: false, sideNote: null, props: [], muscleIds: [], secondaryMuscleIds: [] };
 
-function findEntry(library: MovementLibrary, { refType, refId }: MovementRef) {
-  const isWanted = ({ id }: { id: string }) => id === refId;
-  if (refType === 'stretch') return library.stretches.find(isWanted);
-  if (refType === 'pose') {
-    const pose = library.poses.find(isWanted);
-    return pose && { ...pose, name: pose.englishName, tips: [`Easier: ${pose.easierOption}`] };
-  }
-  const breathing = library.breathing.find(isWanted);
-  return breathing && { ...breathing, ...BREATHING_BLANKS, tips: [] };
-}
-
 export function findMovement(library: MovementLibrary, ref: MovementRef): Movement {
-  const entry = findEntry(library, ref);
-  if (!entry) throw new Error(`The catalogue has no ${ref.refType} "${ref.refId}".`);
-  return { ...entry, refType: ref.refType, media: library.media[entry.videoAsset] };
+  const entry = library.movementFor(ref);
+  const media = library.mediaFor(entry.videoAsset);
+  if (entry.refType === 'stretch') return { ...entry, media };
+  if (entry.refType === 'pose') return { ...entry, media, tips: [`Easier: ${entry.easierOption}`] };
+  return { ...entry, ...BREATHING_BLANKS, media, tips: [] };
 }
 
 export const toMs = (seconds: number) => Math.round(seconds * 1000);
 
 /** How long the figure takes to get into the position. */
-export const entryMs = ({ media }: Movement) => (media?.kind === 'hold' ? toMs(media.entry.durationSec) : 0);
+export const entryMs = ({ media }: Movement) => (media.kind === 'hold' ? toMs(media.entry.durationSec) : 0);
 
 /** How long it takes to come out of a position that is risky to rush; 0 for any other. */
-export const exitMs = ({ media }: Movement) => (media?.kind === 'hold' ? toMs(media.exit?.durationSec ?? 0) : 0);
+export const exitMs = ({ media }: Movement) => (media.kind === 'hold' ? toMs(media.exit?.durationSec ?? 0) : 0);
 
 /** One round of a breathing exercise; 0 for any other movement. */
 export const roundMs = ({ phases = [] }: Movement) => phases.reduce((sum, phase) => sum + toMs(phase.seconds), 0);

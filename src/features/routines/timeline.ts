@@ -1,7 +1,8 @@
 import type { Clip, FlowCue, Media } from '@/data/media-types';
 import type { Routine } from '@/data/schema';
+import type { CustomTime } from '@/db/user-schema';
 
-import { clampSeconds, MIN_SEC, savedSeconds, STEP_SEC, type CustomTime } from './custom-times';
+import { clampSeconds, MIN_SEC, savedSeconds, STEP_SEC } from './custom-times';
 import { entryMs, exitMs, findMovement, roundMs, toMs, type Movement, type MovementLibrary } from './movement';
 
 export const TRANSITION_MS = 5000;
@@ -98,7 +99,7 @@ function flowSteps({ flow, cues }: Extract<Media, { kind: 'flow' }>, library: Mo
 
 /** Lays a routine out in time. Cards, the preview and Player all read this, so their totals agree. */
 export function buildTimeline(routine: Routine, library: MovementLibrary, choices: TimingChoices): Timeline {
-  const video = routine.continuousVideoAsset ? library.media[routine.continuousVideoAsset] : undefined;
+  const video = routine.continuousVideoAsset ? library.mediaFor(routine.continuousVideoAsset) : undefined;
   const continuous = video?.kind === 'flow';
   const steps = continuous ? flowSteps(video, library) : timedSteps(routine, library, choices);
 

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import type { Routine } from '@/data/schema';
+import { movementFor } from '@/db/content';
+import { mediaFor } from '@/db/media';
+import { updateTable, useTable } from '@/db/user-store';
+
+import { withCustomTime } from '../custom-times';
+import { buildTimeline } from '../timeline';
+
+/** A routine's timeline, with the user's own times and their time to change sides. */
+export function useTimeline(routine: Routine) {
+  const customTimes = useTable('customTimes');
+  const { sideChangeSec } = useTable('appPrefs');
+  return useMemo(
+    () => buildTimeline(routine, { movementFor, mediaFor }, { customTimes, sideChangeSec }),
+    [routine, customTimes, sideChangeSec],
+  );
+}
+
+export const useRoutineTotalSec = (routine: Routine) => useTimeline(routine).totalMs / 1000;
+
+export function saveCustomTime(routine: Routine, itemIndex: number, seconds: number) {
+  updateTable('customTimes', (times) => withCustomTime(times, routine, itemIndex, seconds));
+}
