@@ -4,7 +4,24 @@ import { HANDLE_RADIUS } from '../../rig/hand-shapes';
 import { smoothstep } from '../../rig/maths';
 import { SIDES, type Side } from '../../rig/skeleton';
 import { carriedBar, loose, riding, throughHands } from '../parts/contacts';
-import { along, between, bothSides, capsule, disc, framed, grip, handGrip, held, rod, roundedProfile, soft, towards, tube, turned, vec } from '../parts/solids';
+import {
+  along,
+  between,
+  bothSides,
+  capsule,
+  disc,
+  framed,
+  grip,
+  handGrip,
+  held,
+  rod,
+  roundedProfile,
+  soft,
+  towards,
+  tube,
+  turned,
+  vec,
+} from '../parts/solids';
 import type { BodyView, Handle, Piece } from '../prop';
 
 export interface Attachment {
@@ -64,7 +81,9 @@ const rope = (): Attachment => ({
   handle: loose('rope'),
   hang: (body, pulley, keys) => {
     // It leaves each fist on the side that faces the pulley over the motion as a whole.
-    const facing = keys.map((key) => key.grip('L')).reduce((sum, { point, thumb }) => sum + thumb.dot(towards(point, pulley)), 0);
+    const facing = keys
+      .map((key) => key.grip('L'))
+      .reduce((sum, { point, thumb }) => sum + thumb.dot(towards(point, pulley)), 0);
     const fists = SIDES.map((side) => {
       const { point, thumb } = body.grip(side);
       const lead = facing < 0 ? thumb.negate() : thumb;

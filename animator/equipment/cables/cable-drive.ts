@@ -1,14 +1,8 @@
 import type { Vector3 } from 'three';
-import { cable, pulley, PULLEY_RADIUS } from '../parts/rigging';
+import { cable, leaving, pulley, PULLEY_RADIUS } from '../parts/rigging';
 import { along, beam, capsule, soft, towards, UP, vec, type Point } from '../parts/solids';
 import type { Drive } from '../parts/stack';
 import type { Attachment } from './attachments';
-
-/** Where a cable that runs over (1) or under (−1) a wheel leaves it for `hook`. */
-function leaving(wheel: Vector3, axle: Vector3, hook: Vector3, over: 1 | -1) {
-  const wrap = Math.acos(Math.min(1, PULLEY_RADIUS / wheel.distanceTo(hook)));
-  return along(wheel, towards(wheel, hook).applyAxisAngle(axle, over * wrap), PULLEY_RADIUS);
-}
 
 export interface Outlet {
   /** Where the last pulley swivels on the frame. */

@@ -18,11 +18,15 @@ const [LOWEST, HIGHEST] = [12, 212];
 
 /** Built with its pulley over the origin, then stood at `from`, facing `toward`. */
 function tower(from: readonly [number, number], toward: number, height: number, attachment: Attachment) {
-  if (height < LOWEST || height > HIGHEST) throw new RangeError(`A pulley sits from ${LOWEST} to ${HIGHEST} cm high, not ${height}`);
+  if (height < LOWEST || height > HIGHEST)
+    throw new RangeError(`A pulley sits from ${LOWEST} to ${HIGHEST} cm high, not ${height}`);
   const stack = weightStack({ at: [0, STACK], height: HEIGHT });
   const frame = [
     post([0, HEIGHT, COLUMN], { width: 5, finish: 'steel' }),
-    ...beams([[0, HEIGHT, STACK], [0, HEIGHT, 1]]),
+    ...beams([
+      [0, HEIGHT, STACK],
+      [0, HEIGHT, 1],
+    ]),
     tie([0, STACK], [0, COLUMN]),
     ...skid([-16, COLUMN], [16, COLUMN]),
     box([8, 15, 9], [0, height, COLUMN + 1], 'iron', { rounding: 1 }),
@@ -31,10 +35,21 @@ function tower(from: readonly [number, number], toward: number, height: number, 
     cable(stack.outlet, stack.outlet.clone().setY(HEIGHT)),
     ...pair(
       grip([21, 102, -4], [21, 142, -4]),
-      ...[100, 144].flatMap((y) => tube([[21, y, STACK], [21, y, -4]], 1.7)),
+      ...[100, 144].flatMap((y) =>
+        tube(
+          [
+            [21, y, STACK],
+            [21, y, -4],
+          ],
+          1.7,
+        ),
+      ),
     ),
   ];
-  const drive = cableDrive({ swivel: [0, height, 0], facing: FORWARD, over: height > 100 ? 1 : -1, ratio: 0.5 }, attachment);
+  const drive = cableDrive(
+    { swivel: [0, height, 0], facing: FORWARD, over: height > 100 ? 1 : -1, ratio: 0.5 },
+    attachment,
+  );
   const support = rail('tower rail', [21, 107, -4], [21, 137, -4]);
   return placed('tower', { at: from, turn: toward }, stackLoaded(frame, stack, drive), { support });
 }
@@ -70,7 +85,13 @@ export function cableCrossover(options: CrossoverOptions = {}) {
     const out = MIRROR[hand] * (crossed ? -1 : 1);
     return tower([out * x, z], -90 * out, height, ATTACHMENTS.handle(hand));
   });
-  const fixed = [...towers.flatMap((built) => built.fixed), ...beams([[-x, HEIGHT, z], [x, HEIGHT, z]])];
+  const fixed = [
+    ...towers.flatMap((built) => built.fixed),
+    ...beams([
+      [-x, HEIGHT, z],
+      [x, HEIGHT, z],
+    ]),
+  ];
   const moving: Prop['moving'] = (body, keys) => towers.flatMap((built) => built.moving?.(body, keys) ?? []);
   const pulley: Vec3 = [x, height, z];
   return placed('cable crossover', options, { fixed, moving }, { handle: ATTACHMENTS.handle('L').handle, pulley });

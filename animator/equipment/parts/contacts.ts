@@ -45,4 +45,5 @@ export function throughHands(body: BodyView) {
 export const spot = (point: Point): Vec3 => vec(point).toArray();
 
 /** A point that rides on a bone, given by its offset from the bone's joint when the figure stands. */
-export const riding = (body: BodyView, bone: BoneName, offset: Vec3) => body.joint(bone).add(body.direction(bone, offset));
+export const riding = (body: BodyView, bone: BoneName, offset: Vec3) =>
+  body.joint(bone).add(body.direction(bone, offset));

@@ -1,5 +1,5 @@
 import type { Piece } from '../prop';
-import { disc, rod, soft, turned, type Point, type Profile } from './solids';
+import { along, disc, rod, soft, towards, turned, vec, type Point, type Profile } from './solids';
 
 export const PULLEY_RADIUS = 5;
 
@@ -14,3 +14,9 @@ export const pulley = (centre: Point, axle: Point): Piece[] => [
 ];
 
 export const cable = (from: Point, to: Point) => soft(rod(from, to, 0.4, 'cable', 8));
+
+/** Where a cable that runs over (1) or under (−1) a wheel leaves it for `target`. */
+export function leaving(wheel: Point, axle: Point, target: Point, over: 1 | -1, radius = PULLEY_RADIUS) {
+  const wrap = Math.acos(Math.min(1, radius / vec(wheel).distanceTo(vec(target))));
+  return along(wheel, towards(wheel, target).applyAxisAngle(vec(axle), over * wrap), radius);
+}

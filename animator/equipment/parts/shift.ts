@@ -33,4 +33,3 @@ export class Shift {
     return new Shift(back, this.offset.clone().negate().applyQuaternion(back));
   }
 }
-

@@ -27,11 +27,24 @@ export function weightStack({ height, ...placement }: Placement & { height: numb
   const top = plateHeight(RESTING_PLATES + LIFTED_PLATES - 0.5);
   const fixed = [
     ...pair(
-      ...beams([[HALF_FRAME, BASE + 2, 0], [HALF_FRAME, height - 7, 0], [HALF_FRAME - 7, height, 0]], { width: 8, depth: 5, across: FORWARD }),
+      ...beams(
+        [
+          [HALF_FRAME, BASE + 2, 0],
+          [HALF_FRAME, height - 7, 0],
+          [HALF_FRAME - 7, height, 0],
+        ],
+        { width: 8, depth: 5, across: FORWARD },
+      ),
       rod([9, BASE, 0], [9, height, 0], 1),
       disc([9, BOTTOM - 3, 0], UP, 2.8, 6, 'rubber'),
     ),
-    ...beams([[7 - HALF_FRAME, height, 0], [HALF_FRAME - 7, height, 0]], { width: 8, depth: 5, across: FORWARD }),
+    ...beams(
+      [
+        [7 - HALF_FRAME, height, 0],
+        [HALF_FRAME - 7, height, 0],
+      ],
+      { width: 8, depth: 5, across: FORWARD },
+    ),
     ...skid([-HALF_FRAME - 9, 0], [HALF_FRAME + 9, 0]),
     ...plates(0, RESTING_PLATES, 0),
     ...pulley([0, wheel, PULLEY_RADIUS], ACROSS),
@@ -61,7 +74,11 @@ export interface Drive {
 }
 
 /** A frame, a stack and what lifts it. The stack is lowest at the key that draws the least cable. */
-export function stackLoaded(frame: Piece[], stack: WeightStack, drive: Drive): Required<Pick<Prop, 'fixed' | 'moving'>> {
+export function stackLoaded(
+  frame: Piece[],
+  stack: WeightStack,
+  drive: Drive,
+): Required<Pick<Prop, 'fixed' | 'moving'>> {
   return {
     fixed: [...frame, ...stack.fixed],
     moving: (body, keys) => {

@@ -1,6 +1,7 @@
+import { HANDLE_RADIUS } from '../../rig/hand-shapes';
 import { SIDES, type Side } from '../../rig/skeleton';
-import { loose } from '../parts/contacts';
-import { along, framed, handGrip, turned, type Point, type Profile } from '../parts/solids';
+import { loose, throughHands } from '../parts/contacts';
+import { along, framed, handGrip, held, turned, UP, type Point, type Profile } from '../parts/solids';
 import type { BodyView, Piece, Prop } from '../prop';
 
 /** The radius and length of each head: about 5, 12 and 24 kg. */
@@ -38,4 +39,20 @@ export function dumbbells(settings: { side?: Side; weight?: Weight } = {}) {
     });
   const prop: Prop = { name: 'dumbbells', settings, fixed: [], moving };
   return { ...prop, handle: loose('dumbbell') };
+}
+
+/**
+ * One dumbbell held by its top head in both open hands. In a `goblet` hold it stays upright between the palms; in a
+ * `diamond` hold the head lies on both palms, with the handle between the thumbs.
+ */
+export function cuppedDumbbell(settings: { hold: 'goblet' | 'diamond'; weight?: Weight }) {
+  const { hold, weight = 'medium' } = settings;
+  const moving = (body: BodyView) => {
+    const { centre, axis: across } = throughHands(body);
+    const axis = hold === 'goblet' ? UP : body.grip('L').palm.add(body.grip('R').palm).normalize();
+    const drop = HALF_HANDLE + (hold === 'goblet' ? HEADS[weight].length / 2 : HANDLE_RADIUS);
+    return hexDumbbell(along(centre, axis, -drop), axis, across, weight).map(held);
+  };
+  const prop: Prop = { name: 'cupped dumbbell', settings, fixed: [], moving };
+  return { ...prop, headRadius: HEADS[weight].radius };
 }

@@ -1,0 +1,69 @@
+import { plane, rail, spot } from '../parts/contacts';
+import { crossFoot, post, tie } from '../parts/frame';
+import { placed, type Placement } from '../parts/placement';
+import { backedSeat, seatHandles } from '../parts/seating';
+import { along, beams, grip, pitched, tube, UP, vec, type Point } from '../parts/solids';
+import { pair } from '../parts/tracks';
+import { padBetween } from '../parts/upholstery';
+import type { Piece } from '../prop';
+import { rollerArm, rotary } from './rotary';
+
+/** A roller just above the ankles: on the shins (−1) to straighten the knees, or behind them (1) to bend them. */
+function shinLever(knee: Point, sense: 1 | -1, frame: Piece[], stackZ: number) {
+  const below = (down: number, forward: number) => vec(knee).add(vec([0, -down, forward]));
+  const lever = rollerArm(knee, sense < 0 ? below(34, 9.2) : below(35, -8.4));
+  return rotary({ pivot: knee, driver: (body) => body.joint('footL'), rest: below(43, 1), lever, sense, frame, stackZ })
+    .built;
+}
+
+function kneeSeat() {
+  const seat = backedSeat({ height: 58, incline: 76, front: 30, backLength: 66, seatWidth: 40, backWidth: 32 });
+  const { pieces, handle } = seatHandles(seat.features.hip, 0);
+  return { pieces: [...seat.pieces, ...pieces], features: { ...seat.features, handle, knee: spot([8.8, 65, 42.9]) } };
+}
+
+export function legExtension(options: Placement = {}) {
+  const { pieces, features } = kneeSeat();
+  return placed('leg extension', options, shinLever(features.knee, -1, pieces, -8), features);
+}
+
+export function seatedLegCurl(options: Placement = {}) {
+  const { pieces, features } = kneeSeat();
+  const thighClamp = rollerArm(features.knee, [0, 78.5, 33]);
+  return placed('seated leg curl', options, shinLever(features.knee, 1, [...pieces, ...thighClamp], -8), features);
+}
+
+/** Face down over a ridge: the trunk and the thighs each slope 12° down from the hips. */
+export function lyingLegCurl(options: Placement = {}) {
+  const ridge = vec([0, 70, 0]);
+  const [headward, footward] = [pitched(-12), pitched(192)];
+  const hip = along(ridge, UP, 8.5);
+  const knee = spot(along(hip, footward, 43).setX(8.8));
+  const under = (direction: Point, distance: number) => along(along(ridge, direction, distance), UP, -9.7);
+  const [front, rear] = [under(headward, 52), under(footward, 28)];
+  const frame = [
+    ...padBetween(ridge, along(ridge, headward, 56), 30),
+    ...padBetween(along(ridge, footward, 36), ridge, 42),
+    ...beams([front, under(headward, 0), rear], { width: 5 }),
+    ...[front, rear].flatMap((top) => [post(top), ...crossFoot(top.z)]),
+    tie([0, rear.z], [0, front.z]),
+    ...pair(
+      ...tube(
+        [
+          [0, 40, front.z],
+          [22, 40, front.z + 4],
+          [22, 40, 64],
+        ],
+        1.5,
+      ),
+      grip([22, 40, 64], [22, 48, 80]),
+    ),
+  ];
+  return placed('lying leg curl', options, shinLever(knee, 1, frame, 8), {
+    chestPad: plane('chest pad', ridge, pitched(78)),
+    thighPad: plane('thigh pad', ridge, pitched(102)),
+    handle: rail('front grips', [22, 42.5, 69], [22, 45.5, 75]),
+    hip: spot(hip),
+    knee,
+  });
+}
