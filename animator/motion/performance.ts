@@ -2,6 +2,8 @@ import type { FlowCue } from '../../src/data/media-types';
 import type { Piece } from '../equipment/prop';
 import type { BoneName, Side } from '../rig/skeleton';
 import type { Stance } from '../rig/stance';
+import type { Miss } from '../solver/miss';
+import type { PosedBody } from '../solver/posed-body';
 
 export const FRAMES_PER_SECOND = 30;
 
@@ -43,8 +45,8 @@ export interface Performance {
   kind: 'repetition' | 'hold' | 'loop' | 'flow';
   clips: ClipPlan[];
   cues: FlowCue[];
-  /** The moment of each key, in order. */
-  keys: { name: string; moment: number }[];
+  /** Each key in order, with how far it ended from what it asked for. */
+  keys: { name: string; moment: number; body: PosedBody; misses: Miss[] }[];
   /** The moment that shows the movement best, for its thumbnail and cover. */
   peak: number;
   lit: LitMuscle[];
@@ -53,4 +55,6 @@ export interface Performance {
   fixedPieces: Piece[];
   /** Solves a moment, once. */
   frameAt(moment: number): Frame;
+  /** How far that frame is from meeting its constraints. */
+  missesAt(moment: number): Miss[];
 }

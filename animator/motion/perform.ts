@@ -1,0 +1,101 @@
+import type { Figure } from '../figure/figure';
+import { bodyView } from '../rig/body-view';
+import { JOINT } from '../rig/joints';
+import { mix } from '../rig/maths';
+import { SIDES } from '../rig/skeleton';
+import { PosedBody } from '../solver/posed-body';
+import { skinSamplesOf } from '../solver/skin-samples';
+import { solveMoment } from './between';
+import { MotionError, type Key } from './language';
+import type { Movement } from './library';
+import { matUnder } from './mat-under';
+import type { LitMuscle, Performance } from './performance';
+import { Scene } from './scene';
+import { scriptOf } from './script';
+import { solveKeys, type SolvedKey } from './solve-keys';
+import { timelineOf } from './timeline';
+
+function litMuscles({ primary, secondary, sided, motion: { lit } }: Movement): LitMuscle[] {
+  const all = [...primary, ...secondary];
+  const stray = typeof lit === 'object' && Object.keys(lit).find((muscleId) => !all.includes(muscleId));
+  if (stray) throw new MotionError(`"lit" names ${stray}, which the catalogue does not list for it`);
+  return all.map((muscleId) => {
+    const side = (typeof lit === 'object' ? lit[muscleId] : lit) ?? (sided ? 'L' : 'both');
+    return {
+      muscleId,
+      role: primary.includes(muscleId) ? 'primary' : 'secondary',
+      sides: side === 'both' ? SIDES : [side],
+    };
+  });
+}
+
+/** Effort rises from the first key to the last unless a key says otherwise. */
+const withEffort = (keys: readonly Key[]) => keys.map((key, i) => ({ effort: i / (keys.length - 1), ...key }));
+
+/** A held position at the top of an easy breath: the chest lifts and the stretch eases a little. */
+function breathedIn(held: SolvedKey): SolvedKey {
+  const angles = held.body.angles.slice();
+  angles[JOINT.upperFlex] -= 1.2;
+  angles[JOINT.neckFlex] += 0.6;
+  const key = { name: 'breath in', effort: 0.7, breath: { chest: 0.6, belly: 0.35 } };
+  return { ...held, key, misses: [], body: new PosedBody(held.body.samples, angles, held.digits) };
+}
+
+function performanceOf(movement: Movement, figure: Figure): Performance {
+  const { motion, timing } = movement;
+  const isCycle = motion.cycle || timing.kind === 'breathing';
+  const rushed = !isCycle && [motion.keys[0], motion.keys.at(-1)].find((key) => key?.through);
+  if (rushed) throw new MotionError('the figure must stop at the first and last keys', rushed);
+  if (motion.braced && timing.kind !== 'repetition') throw new MotionError('only an exercise can be braced');
+
+  const scene = new Scene(motion, skinSamplesOf(figure));
+  const written = solveKeys(scene, scriptOf({ ...motion, keys: withEffort(motion.keys) }));
+  const { clips, cues = [] } = timelineOf(motion, timing);
+  const keys = timing.kind === 'hold' ? [...written, breathedIn(written[written.length - 1])] : written;
+  const keyViews = written.map(({ body }) => bodyView(body.bones));
+  const efforts = written.map(({ key }) => key.effort ?? 0);
+
+  function solveFrame(moment: number) {
+    const { body, misses, from, to, progress } = solveMoment(scene, keys, moment);
+    const blend = (value: (key: Key) => number | undefined) => mix(value(from.key) ?? 0, value(to.key) ?? 0, progress);
+    const stance = {
+      bones: body.bones,
+      chest: blend((key) => key.breath?.chest),
+      belly: blend((key) => key.breath?.belly),
+    };
+    const moving = scene.movingPieces(body, keyViews);
+    return {
+      frame: { stance, effort: blend((key) => key.effort), pieces: moving.pieces },
+      misses: () => [...misses, ...moving.misses()],
+    };
+  }
+  const solved = new Map<number, ReturnType<typeof solveFrame>>();
+  function solvedAt(moment: number) {
+    const result = solved.get(moment) ?? solveFrame(moment);
+    solved.set(moment, result);
+    return result;
+  }
+
+  const mat = movement.mat || motion.mat ? matUnder(written.map(({ body }) => body)).fixed : [];
+  return {
+    kind: timing.kind === 'breathing' ? 'loop' : timing.kind,
+    clips,
+    cues,
+    keys: written.map(({ key, body, misses }, moment) => ({ name: key.name, moment, body, misses })),
+    peak: efforts.indexOf(Math.max(...efforts)),
+    lit: litMuscles(movement),
+    views: { main: motion.view, form: motion.formView },
+    fixedPieces: [...mat, ...scene.props.flatMap(({ fixed }) => fixed)],
+    frameAt: (moment) => solvedAt(moment).frame,
+    missesAt: (moment) => solvedAt(moment).misses(),
+  };
+}
+
+/** Solves a movement's keys. A mistake in its motion throws an error that names the movement, the key and the cause. */
+export function perform(movement: Movement, figure: Figure): Performance {
+  try {
+    return performanceOf(movement, figure);
+  } catch (error) {
+    throw error instanceof MotionError ? new Error(`${movement.asset}: ${error.message}`) : error;
+  }
+}
