@@ -1,0 +1,25 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { colours } from '@/lib/theme';
+
+import { bestFrameFor } from '../frames';
+import { closeUpOf } from '../mask';
+import { coveredMuscleIds } from '../muscles';
+import { FULL_LIGHT, LitFrame } from './LitFrame';
+
+/** A close-up of one muscle, lit on the body. */
+export const MuscleThumbnail = memo(function MuscleThumbnail({ muscleId, size }: { muscleId: string; size: number }) {
+  const frame = bestFrameFor(muscleId);
+  const closeUp = closeUpOf(frame.mask, coveredMuscleIds(muscleId));
+  return (
+    <View className="overflow-hidden rounded-card bg-stage">
+      <LitFrame
+        frame={frame}
+        lights={[{ muscleId, colour: colours.primaryMuscle, opacity: FULL_LIGHT }]}
+        height={size}
+        crop={{ x: closeUp.x, y: closeUp.y, width: closeUp.size, height: closeUp.size }}
+      />
+    </View>
+  );
+});
