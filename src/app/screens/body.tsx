@@ -1,5 +1,43 @@
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { BodyStage } from '@/features/body/components/BodyStage';
+import { MuscleList } from '@/features/body/components/MuscleList';
+import { bestFrameFor, frames, SIDE_DEG } from '@/features/body/frames';
+import { useMuscleChoice } from '@/features/body/hooks/use-muscle-choice';
+import { useTurntable } from '@/features/body/hooks/use-turntable';
+import type { ScreenProps } from '@/lib/routes';
 
-export function BodyScreen() {
-  return <Screen title="Body" />;
+const SIDES = [
+  { value: 'front', label: 'Front' },
+  { value: 'back', label: 'Back' },
+] as const;
+
+export function BodyScreen({ navigation }: ScreenProps<'Home'>) {
+  const turntable = useTurntable();
+  const { muscleId, choose, cancelOpening } = useMuscleChoice((id) =>
+    navigation.navigate('ExerciseList', { muscleId: id }),
+  );
+
+  return (
+    <Screen
+      title="Body"
+      className="flex-row"
+      actions={
+        <>
+          <SegmentedControl
+            label="Side of the body"
+            options={SIDES}
+            value={frames[turntable.restFrame].side}
+            onChange={(side) => turntable.turnTo(SIDE_DEG[side])}
+            className="w-[132px]"
+          />
+          <IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />
+        </>
+      }
+    >
+      <BodyStage turntable={turntable} muscleId={muscleId} onTapMuscle={choose} onDragStart={cancelOpening} />
+      <MuscleList muscleId={muscleId} onChoose={(id) => choose(id, turntable.turnTo(bestFrameFor(id).angleDeg))} />
+    </Screen>
+  );
 }

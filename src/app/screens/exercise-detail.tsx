@@ -1,5 +1,7 @@
-import { Screen } from '@/components/ui/screen';
+import { content } from '@/db/content';
+import { ExercisePage } from '@/features/exercises/components/ExercisePage';
+import type { ScreenProps } from '@/lib/routes';
 
-export function ExerciseDetailScreen() {
-  return <Screen title="ExerciseDetail" />;
+export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>) {
+  return <ExercisePage exercise={content.exercises.get(route.params.exerciseId)} />;
 }
