@@ -6,6 +6,7 @@ import { body } from '../shape/body';
 import { faceTint, hairDepth } from '../shape/head';
 import { aboveHem, belowWaist, insideShorts } from '../shape/shorts';
 import { assemble, type Half } from './assemble';
+import { unmagnified } from './magnify';
 import { musculature } from './musculature';
 import { axesOf, blur, fieldOf, interleave, normalsOf, surfaceOf, vectorAt, type Surface } from './surface';
 import { meshHalf } from './surface-nets';
@@ -14,7 +15,7 @@ import { skinWeights } from './weights';
 const CELL = 0.33;
 const NAVEL_HEIGHT = 108;
 const COLLAR_HEIGHT = 152;
-const TRIANGLES: Record<Detail, number> = { clip: 76_000, fine: 220_000 };
+const TRIANGLES: Record<Detail, number> = { clip: 80_000, fine: 220_000 };
 
 function sculptHalf(surface: Surface): Half {
   const sampled = (valueAt: (point: Vec3) => number) => fieldOf(surface, (v) => valueAt(vectorAt(surface.position, v)));
@@ -67,7 +68,9 @@ function simplify(surface: Surface, half: Half, triangles: number) {
 
 export async function sculpt(): Promise<Record<Detail, Figure>> {
   await MeshoptSimplifier.ready;
-  const surface = surfaceOf(meshHalf(body, CELL, NAVEL_HEIGHT));
+  const { position: magnified, quads } = meshHalf((point) => body(unmagnified(point)), CELL, NAVEL_HEIGHT);
+  const surface = surfaceOf({ position: magnified.slice(), quads });
+  for (const vertex of surface.vertices) surface.position.set(unmagnified(vectorAt(magnified, vertex)), vertex * 3);
   const half = sculptHalf(surface);
   const figure = (detail: Detail) => assemble(half, simplify(surface, half, TRIANGLES[detail]));
   return { clip: figure('clip'), fine: figure('fine') };
