@@ -72,7 +72,7 @@ const SHAPES = {
   /** Meshes with a facing palm that is half a finger to one side. */
   interlaced: { thumb: [36, 24, 24, 22, 15], index: [9, 56, 84, 24], middle: [2, 58, 88, 24], ring: [-6, 56, 86, 24], little: [-14, 52, 76, 24] },
   /** Thumb and index touch, as in chin mudra. */
-  pinch: { thumb: [29, 37, 18, 42, 15], index: [4, 44, 62, 35], middle: [0, 6, 8, 4], ring: [-6, 3, 6, 3], little: [-15, 0, 5, 3] },
+  pinch: { thumb: [29, 37, 18, 42, 15], index: [4, 43, 62, 35], middle: [0, 6, 8, 4], ring: [-6, 3, 6, 3], little: [-15, 0, 5, 3] },
   fist: FIST,
   point: { ...FIST, index: [2, 0, 0, 0] },
   nostrilsOpen: { ...FOLDED, ...THUMB_OFF, ...RING_OFF },

@@ -8,15 +8,10 @@ import {
   padDirection,
   type Digit,
 } from '../../rig/hand-shapes';
-import { mix, smoothstep, type Vec3 } from '../../rig/maths';
+import { smoothstep, type Vec3 } from '../../rig/maths';
 import { mound } from './head-curves';
 import { cone, length, type Solid } from './solids';
 
-const between = (a: Vec3, b: Vec3, share: number): Vec3 => [
-  mix(a[0], b[0], share),
-  mix(a[1], b[1], share),
-  mix(a[2], b[2], share),
-];
 /** How far a point lies from an origin in a given direction. */
 const reach = (q: Vec3, origin: Vec3, direction: Vec3) =>
   (q[0] - origin[0]) * direction[0] + (q[1] - origin[1]) * direction[1] + (q[2] - origin[2]) * direction[2];
@@ -41,7 +36,7 @@ function digitSolid(digit: Digit): DigitSolid {
   const axis: Vec3 = [(tip[0] - root[0]) / size, (tip[1] - root[1]) / size, (tip[2] - root[2]) / size];
   const pad = padDirection(digit);
   const along = (q: Vec3) => reach(q, root, axis);
-  const padward = (q: Vec3) => reach(q, between(root, tip, along(q) / size), pad);
+  const padward = (q: Vec3) => reach(q, root, pad) - (reach(tip, root, pad) * along(q)) / size;
   const joints = DIGIT_JOINTS[digit].map(along);
 
   function distance(q: Vec3) {

@@ -3,7 +3,7 @@ import { clamp } from '../../rig/maths';
 
 /** A smooth function through [at, value] pairs in rising order; level beyond the ends. */
 export function curve(...pairs: (readonly [at: number, value: number])[]) {
-  const places = pairs.map(([at]) => at);
+  const places = Float64Array.from(pairs, ([at]) => at);
   const spline = new CubicInterpolant(
     places,
     Float64Array.from(pairs, ([, value]) => value),
