@@ -70,7 +70,7 @@ const SHAPES = {
   /** Round an ankle, foot or wrist. */
   clasp: { thumb: [29, 60, 23, 25, 10], index: [2, 27, 63, 14], middle: [0, 33, 63, 19], ring: [-1, 27, 63, 18], little: [-3, 17, 50, 20] },
   /** Meshes with a facing palm that is half a finger to one side. */
-  interlaced: { thumb: [36, 24, 24, 22, 15], index: [9, 56, 84, 24], middle: [2, 58, 88, 24], ring: [-6, 56, 86, 24], little: [-14, 52, 76, 24] },
+  interlaced: { thumb: [36, 24, 24, 22, 15], index: [9, 52, 94, 32], middle: [2, 52, 98, 32], ring: [-6, 52, 96, 32], little: [-14, 52, 80, 32] },
   /** Thumb and index touch, as in chin mudra. */
   pinch: { thumb: [29, 37, 18, 42, 15], index: [4, 43, 62, 35], middle: [0, 6, 8, 4], ring: [-6, 3, 6, 3], little: [-15, 0, 5, 3] },
   fist: FIST,
