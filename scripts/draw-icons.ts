@@ -8,9 +8,9 @@ const LENGTH = 2.15;
 const FIBRE = { spacing: 0.088, thickness: 0.066 };
 
 /** The S's direction, from its upper tip (-1) to its lower tip (1): a straight diagonal that curls into two bowls. */
-const headingAt = (along: number) => 0.3 + 5.1 * (Math.hypot(along, 0.34) - 0.34);
+const headingAt = (along: number) => 0.25 + 5.1 * (Math.hypot(along, 0.34) - 0.34);
 
-/** A line beside the S's centre, in a unit square about the origin. */
+/** A line beside the S's centre, which is the origin. */
 function edge(offset: number) {
   const half = (direction: number) => {
     let [x, y] = [0, 0];
@@ -32,7 +32,7 @@ const fibres = [-1, 0, 1].map((lane) => {
 });
 
 function draw(name: string, pixels: number, scale: number, background?: string) {
-  const mark = `<g fill="${colours.lime}" transform="scale(${scale * 1000}) skewX(-8)">${fibres.join('')}</g>`;
+  const mark = `<g fill="${colours.lime}" transform="scale(${scale * 800}) rotate(24)">${fibres.join('')}</g>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="-500 -500 1000 1000">${mark}</svg>`;
   return sharp(Buffer.from(svg))
     .flatten(background ? { background } : false)

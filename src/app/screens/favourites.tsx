@@ -1,5 +1,10 @@
 import { Screen } from '@/components/ui/screen';
+import { SavedRoutines } from '@/features/library/components/SavedRoutines';
 
 export function FavouritesScreen() {
-  return <Screen title="Favourites" />;
+  return (
+    <Screen title="Favourites" scroll className="max-w-full pt-2">
+      <SavedRoutines />
+    </Screen>
+  );
 }

@@ -1,5 +1,9 @@
-import { Screen } from '@/components/ui/screen';
+import { Library } from '@/features/library/components/Library';
+import { RoutineList } from '@/features/library/components/RoutineList';
+import { StretchList } from '@/features/library/components/StretchList';
+
+const SEGMENTS = { Routines: <RoutineList kind="stretch" />, 'All stretches': <StretchList /> };
 
 export function StretchLibraryScreen() {
-  return <Screen title="StretchLibrary" />;
+  return <Library title="Stretch" segments={SEGMENTS} />;
 }

@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GUTTER } from '@/lib/theme';
+
+import { useColumns } from './use-columns';
+
+interface ColumnListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A list that gains columns on a tablet. A header needs `px-2` to line up with the items. */
+export function ColumnList<Item extends { id: string }>({ renderItem, ...props }: ColumnListProps<Item>) {
+  const columns = useColumns();
+  return (
+    <FlashList
+      key={columns}
+      numColumns={columns}
+      keyExtractor={({ id }) => id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER / 2, paddingBottom: GUTTER }}
+      renderItem={({ item }) => <View className="grow px-2">{renderItem(item)}</View>}
+      {...props}
+    />
+  );
+}

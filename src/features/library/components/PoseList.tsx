@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { ColumnList } from '@/components/ui/column-list';
+import { ListRow } from '@/components/ui/list-row';
+import { LEVELS, type Level } from '@/data/schema';
+import { content } from '@/db/content';
+import { mediaFor } from '@/db/media';
+import { useAppNavigation } from '@/lib/routes';
+import { capitalise } from '@/lib/words';
+
+/** Easiest first, then by name. No level chosen means all of them. */
+const posesAt = (levels: Level[]) =>
+  content.poses.all
+    .filter(({ level }) => levels.length === 0 || levels.includes(level))
+    .sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || a.englishName.localeCompare(b.englishName));
+
+export function PoseList() {
+  const navigation = useAppNavigation();
+  const [levels, setLevels] = useState<Level[]>([]);
+  const toggle = (level: Level) => setLevels(levels.includes(level) ? levels.filter((other) => other !== level) : [...levels, level]);
+
+  return (
+    <>
+      <View role="group" aria-label="Level">
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4 pb-1">
+          {LEVELS.map((level) => (
+            <Chip key={level} label={capitalise(level)} selected={levels.includes(level)} onPress={() => toggle(level)} />
+          ))}
+        </ScrollView>
+      </View>
+      <ColumnList
+        key={levels.join()}
+        data={posesAt(levels)}
+        renderItem={(pose) => (
+          <ListRow
+            title={pose.englishName}
+            subtitle={pose.sanskritName}
+            thumbnail={mediaFor(pose.videoAsset).thumbnail}
+            facts={pose.safetyNote ? `${capitalise(pose.level)} · Safety note` : capitalise(pose.level)}
+            onPress={() => navigation.navigate('PoseDetail', { poseId: pose.id })}
+            className="grow"
+          />
+        )}
+      />
+    </>
+  );
+}

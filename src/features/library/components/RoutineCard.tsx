@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { Thumbnail } from '@/components/ui/thumbnail';
+import type { Routine } from '@/data/schema';
+import { movementFor } from '@/db/content';
+import { coverFor, mediaFor } from '@/db/media';
+import { FavouriteButton } from '@/features/favourites/components/FavouriteButton';
+import { colours } from '@/lib/theme';
+
+import { useRoutineSummary } from '../hooks/useRoutineSummary';
+import { distinctItems } from '../routine-facts';
+import { AccessBadge } from './AccessBadge';
+
+const GLIMPSE_COUNT = 3;
+
+export function RoutineCard({ routine }: { routine: Routine }) {
+  const { access, contents, total, label, open } = useRoutineSummary(routine);
+  const glimpse = distinctItems(routine)
+    .filter(({ refId }) => refId !== routine.coverRefId)
+    .slice(0, GLIMPSE_COUNT);
+
+  return (
+    <View className="mb-4 grow">
+      <Pressable role="button" aria-label={label} accessibilityHint={routine.purpose} onPress={open} className="grow overflow-hidden rounded-card border border-line bg-surface active:opacity-80">
+        <View className="flex-row gap-0.5">
+          <Image
+            source={coverFor(routine.id)}
+            recyclingKey={routine.id}
+            accessibilityLabel=""
+            contentFit="contain"
+            style={{ flex: 1, height: 172, backgroundColor: colours.stage }}
+          />
+          {glimpse.length > 0 && (
+            <View className="w-16 gap-0.5">
+              {glimpse.map((item, place) => (
+                <View key={place} className="grow items-center justify-center bg-stage">
+                  <Thumbnail source={mediaFor(movementFor(item).videoAsset).thumbnail} size={56} />
+                </View>
+              ))}
+            </View>
+          )}
+        </View>
+        <View className="gap-1 p-4 pr-[68px] pt-3.5">
+          <Text variant="heading">{routine.title}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2.5">
+            <Text variant="numeral" className="text-[14px]">
+              {total}
+            </Text>
+            <Text variant="fact">{contents}</Text>
+          </View>
+        </View>
+        <AccessBadge access={access} className="absolute left-2.5 top-2.5 bg-ground" />
+      </Pressable>
+      <FavouriteButton routine={routine} className="absolute right-3.5 top-[190px]" />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { ColumnList } from '@/components/ui/column-list';
+import { ListRow } from '@/components/ui/list-row';
+import { content } from '@/db/content';
+import { mediaFor } from '@/db/media';
+import { useAppNavigation } from '@/lib/routes';
+
+export function StretchList() {
+  const navigation = useAppNavigation();
+  return (
+    <ColumnList
+      data={[...content.stretches.all].sort((a, b) => a.name.localeCompare(b.name))}
+      renderItem={(stretch) => (
+        <ListRow
+          title={stretch.name}
+          thumbnail={mediaFor(stretch.videoAsset).thumbnail}
+          facts={stretch.muscleIds.map((id) => content.muscles.get(id).name).join(' · ')}
+          onPress={() => navigation.navigate('StretchDetail', { stretchId: stretch.id })}
+          className="grow"
+        />
+      )}
+    />
+  );
+}
