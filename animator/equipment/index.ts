@@ -10,7 +10,7 @@ export { floor } from './floor';
 export { captainsChair } from './frames/captains-chair';
 export { dipBars } from './frames/dip-bars';
 export { pullUpBar } from './frames/pull-up-bar';
-export { benchUprights, lowBar, squatRack } from './frames/racks';
+export { benchUprights, lowBar, pinRack, squatRack } from './frames/racks';
 export { chair } from './home/chair';
 export { mat } from './home/mat';
 export { strap } from './home/strap';
@@ -33,4 +33,4 @@ export type { BodyView, Finish, Handle, Piece, Prop, Shape, Surface } from './pr
 export { barbell } from './weights/barbell';
 export { cuppedDumbbell, dumbbells } from './weights/dumbbells';
 export { ezBar } from './weights/ez-bar';
-export { tBar } from './weights/t-bar';
+export { landminePress, tBar } from './weights/landmine';

@@ -54,3 +54,19 @@ export function lowBar(options: Placement & { height?: number } = {}) {
   const fixed = [...stands(-7, height + 30, height), framed(grip([-68, height, 0], [68, height, 0], 'steel'))];
   return placed('low bar', options, { fixed }, { handle: rail('low bar', [-48, height, 0], [48, height, 0]), height });
 }
+
+/** A rack close behind the figure, with safety arms that reach forward to carry a bar at `barHeight`. */
+export function pinRack(options: Placement & { barHeight?: number } = {}) {
+  const { barHeight = 50 } = options;
+  const [z, y] = [-42, barHeight - 4.5];
+  const fixed = [
+    ...stands(z, 160, 138),
+    ...pair(
+      beam([HALF_WIDTH, y, z], [HALF_WIDTH, y, 32], { finish: 'iron' }),
+      beam([HALF_WIDTH, y - 22, z], [HALF_WIDTH, y - 1, z + 30], { width: 4, finish: 'iron' }),
+      box([6, 10, 1.4], [HALF_WIDTH, y + 2, 32], 'iron'),
+      ...skid([HALF_WIDTH, z + 26], [HALF_WIDTH, 36]),
+    ),
+  ];
+  return placed('rack with safety arms', options, { fixed }, { barHeight });
+}

@@ -1,7 +1,7 @@
 import { loose, plane, riding } from '../parts/contacts';
 import { post, tie } from '../parts/frame';
 import { placed, type Placement } from '../parts/placement';
-import { stool } from '../parts/seating';
+import { rollerPair, stool } from '../parts/seating';
 import { along, atX, beams, bothSides, FORWARD, handGrip, held, rod, soft, tube, vec } from '../parts/solids';
 import { pad } from '../parts/upholstery';
 import type { BodyView, Prop } from '../prop';
@@ -29,7 +29,14 @@ function yoke(body: BodyView) {
 /** Seated, with grips beside the head. The yoke rides on the upper back as the spine curls. */
 export function crunchMachine(options: Placement = {}) {
   const seat = stool();
-  const frame = [...seat.pieces, ...pad([0, 61, -12], FORWARD, 30, 20), post([0, 66, -22]), tie([0, 0], [0, -24])];
+  const frame = [
+    ...seat.pieces,
+    ...pad([0, 61, -12], FORWARD, 30, 20),
+    post([0, 66, -22]),
+    tie([0, 54], [0, -24]),
+    ...rollerPair([0, 17, 52]),
+    post([0, 19, 52], { width: 4.6 }),
+  ];
   const { built } = rotary({
     pivot: PIVOT,
     driver: yokeCentre,

@@ -1,10 +1,12 @@
+import { GRIP_CENTRE } from '../../rig/hand-shapes';
 import { armRestSeat } from '../benches/preacher-bench';
 import { placed, type Placement } from '../parts/placement';
 import { ACROSS, along, atX, beams, FORWARD, framed, grip, handGrip, held, rod, UP } from '../parts/solids';
 import { guidedHandle, pair } from '../parts/tracks';
 import { LEVER_X, rotary } from './rotary';
 
-const ELBOW_TO_GRIP = 35.1;
+const UPPER_ARM = 30;
+const ELBOW_TO_GRIP = Math.hypot(GRIP_CENTRE[1] - UPPER_ARM, GRIP_CENTRE[2]);
 
 /** Curling takes a bar across the machine; extending takes two upright grips that stand on one. */
 function elbowMachine(name: string, options: Placement, slope: number, sense: 1 | -1) {

@@ -22,7 +22,7 @@ export function hipMachine(options: Placement & { push: 'out' | 'in' }) {
   const knee = spot([HIP_X, SEAT + 9, 43]);
   const axle = spot([HIP_X, ARM_HEIGHT, 0]);
   const track = hinge(axle, UP, knee);
-  const [padX, postX, sole] = [HIP_X + way * 6, HIP_X + way * 14.5, knee[1] - 51];
+  const [padX, postX, sole] = [HIP_X + way * 6, HIP_X + way * 11.5, knee[1] - 51];
   const lever = [
     disc(atY(axle, ARM_HEIGHT - 4), UP, 5.5, 2.4, 'iron'),
     ...beams([axle, [HIP_X, ARM_HEIGHT, 28], [HIP_X, sole - 4, 32], [HIP_X, sole - 4, 52]], { width: 4 }),
@@ -31,7 +31,7 @@ export function hipMachine(options: Placement & { push: 'out' | 'in' }) {
       [
         [HIP_X, ARM_HEIGHT, 26],
         [postX, ARM_HEIGHT + 4, 30],
-        [postX, knee[1], 38],
+        [postX, knee[1] - 6, 38],
       ],
       { width: 3 },
     ),
