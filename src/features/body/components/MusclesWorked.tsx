@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { content } from '@/db/content';
@@ -21,7 +22,7 @@ export function MusclesWorked({ primaryIds, secondaryIds, weights, onSelect }: M
     { title: 'Secondary', dot: 'secondaryMuscle', muscleIds: secondaryIds },
   ] as const;
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-3 rounded-card border border-line bg-surface p-3">
+    <Card className="flex-row flex-wrap items-center justify-center p-3">
       <LitBody height={190} primaryIds={primaryIds} secondaryIds={secondaryIds} weights={weights} />
       <View className="grow basis-[148px] gap-2">
         {groups
@@ -37,6 +38,6 @@ export function MusclesWorked({ primaryIds, secondaryIds, weights, onSelect }: M
             </View>
           ))}
       </View>
-    </View>
+    </Card>
   );
 }

@@ -8,6 +8,8 @@ import type { Turntable } from './use-turntable';
 
 /** A finger that moves further than this is dragging, not tapping. */
 const SLOP = 8;
+/** A finger that rests this long before it lifts gives no flick, though its last speed may still be reported. */
+const REST_MS = 100;
 
 interface TurnGestureOptions {
   pictureWidth: number;
@@ -21,6 +23,7 @@ export function useTurnGesture(
   { pictureWidth, onDragStart, onTap }: TurnGestureOptions,
 ) {
   const fingerX = useSharedValue(0);
+  const movedAtMs = useSharedValue(0);
   const caught = useSharedValue(false);
 
   const drag = Gesture.Pan()
@@ -41,8 +44,11 @@ export function useTurnGesture(
     .onUpdate(({ absoluteX }) => {
       angleDeg.set(angleDeg.get() + dragToDeg(absoluteX - fingerX.get(), pictureWidth));
       fingerX.set(absoluteX);
+      movedAtMs.set(performance.now());
     })
-    .onEnd(({ velocityX }) => release(dragToDeg(velocityX, pictureWidth)));
+    .onEnd(({ velocityX }) => {
+      release(performance.now() - movedAtMs.get() > REST_MS ? 0 : dragToDeg(velocityX, pictureWidth));
+    });
 
   const tap = Gesture.Tap()
     .maxDistance(SLOP)

@@ -11,7 +11,7 @@ export function PartPicker({ muscleId, onChange }: { muscleId: string; onChange:
   const family = familyOf(muscleId);
   if (family.length === 0) return null;
   return (
-    <View role="radiogroup" aria-label="Part of the muscle" className="flex-row gap-2">
+    <View role="radiogroup" aria-label="Part of the muscle" className="max-w-[480px] flex-row gap-2">
       {family.map(({ id, name, parentId }) => {
         const chosen = id === muscleId;
         const label = parentId === null ? `All ${name.toLowerCase()}` : name;

@@ -8,21 +8,24 @@ import { capitalise } from '@/lib/words';
 
 import type { Role } from '../for-muscle';
 
-export interface WorkingRowProps {
-  movement: { id: string; name: string; videoAsset: string; role: Role };
+export interface WorkingItem {
+  id: string;
+  name: string;
+  videoAsset: string;
+  role: Role;
   /** Its equipment, position or level. */
   fact: string;
-  onPress: () => void;
+  open: () => void;
 }
 
 /** An exercise, stretch or pose, with the part that the chosen muscle plays in it. */
-export function WorkingRow({ movement: { name, videoAsset, role }, fact, onPress }: WorkingRowProps) {
+export function WorkingRow({ item: { name, videoAsset, role, fact, open } }: { item: WorkingItem }) {
   return (
     <ListRow
       title={name}
       aria-label={`${name}, ${capitalise(fact)}, ${capitalise(role)}`}
       thumbnail={mediaFor(videoAsset).thumbnail}
-      onPress={onPress}
+      onPress={open}
       className="grow"
     >
       <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2">

@@ -1,0 +1,17 @@
+import { useEffect, useMemo } from 'react';
+
+import { listEntries } from '../entries';
+import { createSearch, type Match } from '../search';
+
+let search: ReturnType<typeof createSearch> | undefined;
+
+const catalogueSearch = () => (search ??= createSearch(listEntries()));
+
+/** What matches some text. The index is built just after Search first opens, so start-up does not pay for it. */
+export function useMatches(text: string): Match[] {
+  useEffect(() => {
+    const building = setTimeout(catalogueSearch);
+    return () => clearTimeout(building);
+  }, []);
+  return useMemo(() => (text === '' ? [] : catalogueSearch()(text)), [text]);
+}
