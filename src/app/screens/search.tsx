@@ -1,14 +1,16 @@
-import { useDeferredValue, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { ColumnList } from '@/components/ui/column-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { Heading, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { MatchRow } from '@/features/search/components/MatchRow';
 import { SearchField } from '@/features/search/components/SearchField';
 import { Suggestions } from '@/features/search/components/Suggestions';
 import { useMatches } from '@/features/search/hooks/use-matches';
+import type { Match } from '@/features/search/search';
 import type { ScreenProps } from '@/lib/routes';
 import { counted } from '@/lib/words';
 
@@ -16,6 +18,12 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const [text, setText] = useState('');
   const query = useDeferredValue(text).trim();
   const matches = useMatches(query);
+  const list = useRef<FlashListRef<Match>>(null);
+
+  function search(typed: string) {
+    setText(typed);
+    list.current?.scrollToTop();
+  }
 
   return (
     <Screen
@@ -28,9 +36,10 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
       }
     >
       <View className="max-w-[680px] flex-row px-4 pb-2">
-        <SearchField value={text} onChange={setText} />
+        <SearchField value={text} onChange={search} />
       </View>
       <ColumnList
+        ref={list}
         data={matches}
         renderItem={(match) => <MatchRow match={match} />}
         keyboardShouldPersistTaps="handled"
@@ -46,7 +55,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
                 message="Try fewer words, or the name of a muscle."
               />
             )}
-            <Suggestions onChoose={setText} />
+            <Suggestions onChoose={search} />
           </>
         }
       />
