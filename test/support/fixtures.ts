@@ -42,6 +42,17 @@ export const test = base.extend({
       button: (name) => page.getByRole('button', { name, exact: true }),
       /** A routine's card in the library that is showing. */
       card: (title) => page.getByRole('button', { name: new RegExp(`^${title},`) }),
+      /** Scrolls down a long list, which draws only the rows near the screen, until `row` is drawn. */
+      async scrollTo(row) {
+        const { width, height } = page.viewportSize();
+        await page.mouse.move(width / 2, height / 2);
+        await expect(async () => {
+          await row.waitFor({ timeout: 300 }).catch(async (error) => {
+            await page.mouse.wheel(0, height / 2);
+            throw error;
+          });
+        }).toPass({ intervals: [0], timeout: 40_000 });
+      },
       /** The screen that is showing, without those hidden in other tabs or below it. */
       screen: page.getByRole('main'),
       storedTable: (table) => page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.data, userKey(table)),
