@@ -1,6 +1,6 @@
 // The parts of the body that a motion can place, aim or rest on something.
 import { bindDirection, onSide } from './body-view';
-import { GRIP_CENTRE, NOSE_IN_HAND } from './hand-shapes';
+import { GRIP_CENTRE, NOSE_IN_HAND, PALM_PLANE } from './hand-shapes';
 import { ARM, LEG } from './limb-frames';
 import type { Vec3 } from './maths';
 import { BONE, SIDES, type BoneName, type LimbBone, type Side, type TrunkBone } from './skeleton';
@@ -48,7 +48,7 @@ const LIMB_PARTS = {
   elbow: arm('forearm', [0, 30, 0], { reach: 7 }),
   forearm: arm('forearm', [0, 41, 0], { reach: 8, rolls: true }),
   wrist: arm('hand', [0, 56.5, 0], { reach: 10 }),
-  hand: arm('hand', [0, 62.5, 1.7], { reach: 7, flat: 'plane' }),
+  hand: arm('hand', [0, 62.5, PALM_PLANE], { reach: 7, flat: 'plane' }),
   fingertips: arm('hand', [0, 74, 1], { reach: 6 }),
   fist: arm('hand', GRIP_CENTRE, { reach: 9 }),
   nostrilHold: arm('hand', NOSE_IN_HAND, { reach: 12 }),

@@ -49,3 +49,11 @@ export function shoulderFromWords(raise: number, plane: number, turn?: number): 
   const spin = shoulderRotation(lift, sweep, 0).invert().multiply(rotation);
   return [lift, sweep, degrees(2 * Math.atan(spin.y / spin.w))];
 }
+
+export function shoulderInWords(lift: number, sweep: number, spin: number) {
+  const direction = armDirection(lift, sweep);
+  const armRaise = degrees(direction.angleTo(DOWN));
+  const armPlane = degrees(Math.atan2(direction.z, direction.x));
+  const turn = raised(armRaise, armPlane).invert().multiply(shoulderRotation(lift, sweep, spin));
+  return { armRaise, armPlane, armTurn: degrees(2 * Math.atan(turn.y / turn.w)) };
+}

@@ -1,0 +1,12 @@
+import { cableCrossover, splitStance, type Motion } from '../../motion';
+
+const cables = cableCrossover({ height: 136 });
+
+export const motion: Motion = {
+  props: [cables],
+  always: { pose: { lean: 10, elbow: 24 }, place: { hand: { grip: cables.handle, thumb: 'up' } } },
+  keys: [
+    { name: 'wide', base: splitStance(), pose: { armRaise: 78, armPlane: 2, armTurn: 0, shoulderForward: -8 } },
+    { name: 'together', pose: { armTurn: -70 }, place: { hand: { x: 5, y: 131 }, arm: { points: 'forward' } } },
+  ],
+};
