@@ -13,6 +13,7 @@ const SOURCE_FILES = [
   'figure/codec.ts',
   'figure/drives.ts',
   'figure/figure.ts',
+  'figure/mesh-normals.ts',
   'figure/skin-bones.ts',
   'rig/hand-shapes.ts',
   'rig/limb-frames.ts',

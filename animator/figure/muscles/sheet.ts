@@ -2,8 +2,10 @@
 // little inside its true borders.
 import { ARM, LEG, type LimbFrame } from '../../rig/limb-frames';
 import { radians, type Vec3 } from '../../rig/maths';
-import { arm, leg, neck, trunk } from '../shape/body';
+import { body, trunkAndFolds } from '../shape/body';
+import { arm, leg } from '../shape/limbs';
 import type { Solid } from '../shape/solids';
+import { neck } from '../shape/trunk';
 
 export interface Sheet {
   /** Null for bone and tendon. A list divides one belly evenly across its fibres. */
@@ -16,6 +18,10 @@ export interface Sheet {
   flesh?: readonly [from: number, to: number];
   /** How full it is at the origin, in the middle and at the insertion. */
   taper?: Vec3;
+  /** How full it is at its first fibre, in the middle and at its last. */
+  lean?: Vec3;
+  /** A slab with rounded edges rather than a dome. */
+  flat?: boolean;
 }
 
 function cast(solid: Solid, ray: (reach: number) => Vec3) {
@@ -24,10 +30,11 @@ function cast(solid: Solid, ray: (reach: number) => Vec3) {
   return ray(reach);
 }
 
-/** Points on the trunk, as seen from the front, the back and the side. */
-export const front = (x: number, y: number) => cast(trunk, (reach) => [x, y, reach - 3]);
-export const back = (x: number, y: number) => cast(trunk, (reach) => [x, y, -3 - reach]);
-export const flank = (y: number, z: number) => cast(trunk, (reach) => [reach, y, z]);
+/** Points on the trunk, as seen from the front, the back, the side and above. */
+export const front = (x: number, y: number) => cast(body, (reach) => [x, y, reach - 3]);
+export const back = (x: number, y: number) => cast(body, (reach) => [x, y, -3 - reach]);
+export const flank = (y: number, z: number) => cast(trunkAndFolds, (reach) => [reach, y, z]);
+export const top = (x: number, z: number) => cast(body, (reach) => [x, 142 + reach, z]);
 
 const around = (solid: Solid, toBind: LimbFrame['toBind']) => (along: number, angle: number) =>
   cast(solid, (reach) => toBind([reach * Math.sin(radians(angle)), along, reach * Math.cos(radians(angle))]));

@@ -1,11 +1,11 @@
 // Shares the skin out among the muscle sheets and raises each into a belly.
 import { Box3, Vector3 } from 'three';
-import { clamp, mix, smoothstep } from '../../rig/maths';
+import { clamp, mix, smoothstep, type Vec3 } from '../../rig/maths';
 import { MUSCLES_PER_VERTEX } from '../figure';
 import type { Sheet } from '../muscles/sheet';
 import { MUSCLE_IDS, SHEETS } from '../muscles/sheets';
-import { neck } from '../shape/body';
 import { head } from '../shape/head';
+import { neck } from '../shape/trunk';
 import { drape, locate, type Drape } from './drape';
 import { blur, fieldOf, meanAround, softenLabels, vectorAt, type Surface } from './surface';
 
@@ -59,15 +59,23 @@ function fleshAt({ muscle, flesh: [from, to] = [0, 1] }: Sheet, along: number) {
   return (from > 0 ? smoothstep(-0.1, 0.1, along - from) : 1) * (to < 1 ? smoothstep(-0.1, 0.1, to - along) : 1);
 }
 
-const taperAt = ({ taper = [1, 1, 1] }: Sheet, along: number) =>
-  mix(taper[1], along < 0.5 ? taper[0] : taper[2], smoothstep(0, 0.5, Math.abs(along - 0.5)));
+const EVEN: Vec3 = [1, 1, 1];
+const profileAt = (profile: Vec3, share: number) =>
+  mix(profile[1], profile[share < 0.5 ? 0 : 2], smoothstep(0, 0.55, Math.abs(share - 0.5)));
+
+function heightAt({ bulge, flat, taper = EVEN, lean = EVEN }: Sheet, dome: number, across: number, along: number) {
+  const rounded = flat ? Math.tanh(2.2 * dome ** 0.9) : dome ** 0.8;
+  return bulge * rounded * profileAt(taper, along) * profileAt(lean, across);
+}
 
 export function musculature(surface: Surface) {
   const points = Array.from(surface.vertices, (vertex) => new Vector3().fromArray(surface.position, vertex * 3));
   const drapes = SHEETS.map(drape);
   const soft = softenLabels(surface, nearestSheets(surface, points, drapes), 16, 2);
   const sheetOf = fieldOf(surface, (vertex) => soft.label[vertex * 2]);
-  const inside = fieldOf(surface, (vertex) => soft.share[vertex * 2] - soft.share[vertex * 2 + 1]);
+  const inside = fieldOf(surface, (vertex) =>
+    Math.min(soft.share[vertex * 2] - soft.share[vertex * 2 + 1], points[vertex].x * 0.8),
+  );
   const dome = inflate(surface, sheetOf, inside);
 
   const [height, across, along, flesh] = Array.from({ length: 4 }, () => new Float32Array(surface.count));
@@ -79,8 +87,8 @@ export function musculature(surface: Surface) {
     muscle[vertex] = muscleAt(sheet, place.across);
     across[vertex] = clamp(place.across, -1, 2) * drapes[id].width;
     along[vertex] = place.along * drapes[id].length;
-    flesh[vertex] = fleshAt(sheet, place.along);
-    height[vertex] = sheet.bulge * dome[vertex] ** 0.7 * taperAt(sheet, place.along);
+    flesh[vertex] = fleshAt(sheet, place.along) * smoothstep(0.1, 0.7, points[vertex].x);
+    height[vertex] = heightAt(sheet, dome[vertex], place.across, place.along);
   });
 
   return {
@@ -88,7 +96,7 @@ export function musculature(surface: Surface) {
     height: blur(surface, height, 4),
     across: blur(surface, across, 2),
     along: blur(surface, along, 2),
-    flesh: blur(surface, flesh, 10),
+    flesh: blur(surface, flesh, 4),
     /** 0 on the border between two sheets, and 1 well inside one. */
     inside,
     near: softenLabels(surface, muscle, 24, MUSCLES_PER_VERTEX),

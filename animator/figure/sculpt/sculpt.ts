@@ -6,6 +6,7 @@ import { body } from '../shape/body';
 import { faceTint, hairDepth } from '../shape/head';
 import { aboveHem, belowWaist, insideShorts } from '../shape/shorts';
 import { assemble, type Half } from './assemble';
+import { dress } from './cloth';
 import { unmagnified } from './magnify';
 import { musculature } from './musculature';
 import { axesOf, blur, fieldOf, interleave, normalsOf, surfaceOf, vectorAt, type Surface } from './surface';
@@ -17,16 +18,26 @@ const NAVEL_HEIGHT = 108;
 const COLLAR_HEIGHT = 152;
 const TRIANGLES: Record<Detail, number> = { clip: 80_000, fine: 220_000 };
 
+/** How much light reaches the skin between bellies: less, the further it lies below its surroundings. */
+function creaseShade(surface: Surface, height: Float32Array) {
+  const nearby = blur(surface, height, 10);
+  const around = blur(surface, nearby, 60);
+  return fieldOf(surface, (v) => {
+    const sunk = 3.2 * Math.max(nearby[v] - height[v], 0) + 1.5 * (around[v] - height[v]);
+    return sunk > 0 ? mix(0.3, 1, Math.exp(-1.5 * sunk)) : 1 - 0.3 * Math.tanh(1.5 * sunk);
+  });
+}
+
 function sculptHalf(surface: Surface): Half {
   const sampled = (valueAt: (point: Vec3) => number) => fieldOf(surface, (v) => valueAt(vectorAt(surface.position, v)));
   const { height, across, along, flesh, inside, near } = musculature(surface);
   const clothed = sampled((point) => smoothstep(-0.3, 0.3, insideShorts(point)));
-  const broad = blur(surface, height, 60);
-  const smoothNormal = normalsOf(surface, surface.position, 8);
-  const relief = fieldOf(surface, (v) => mix(height[v], broad[v] + 0.25, clothed[v]));
-  const position = surface.position.map((value, at) => value + smoothNormal[at] * relief[Math.floor(at / 3)]);
+  const smoothNormal = normalsOf(surface, surface.position, 12);
+  const muscled = surface.position.map((value, at) => value + smoothNormal[at] * height[Math.floor(at / 3)]);
+  const position = dress(surface, muscled, smoothNormal);
   const tint = sampled((point) => (point[1] > COLLAR_HEIGHT ? faceTint(point) : 1));
-  const light = fieldOf(surface, (v) => tint[v] * (1 - clamp(1.5 * (broad[v] - height[v]), 0, 0.6) * (1 - clothed[v])));
+  const shade = creaseShade(surface, height);
+  const light = fieldOf(surface, (v) => tint[v] * mix(shade[v], 1, clothed[v]));
   const hair = sampled((point) => (point[1] > COLLAR_HEIGHT ? clamp(hairDepth(point), -2, 2) : -2));
   return {
     ...skinWeights(surface, smoothNormal),
@@ -34,7 +45,7 @@ function sculptHalf(surface: Surface): Half {
     smoothNormal,
     near,
     normal: normalsOf(surface, position, 1),
-    grain: interleave([across, along, fieldOf(surface, (v) => flesh[v] * smoothstep(0.3, 0.8, inside[v])), relief]),
+    grain: interleave([across, along, fieldOf(surface, (v) => flesh[v] * smoothstep(0.3, 0.8, inside[v])), height]),
     tone: interleave([flesh, light]),
     cover: interleave([sampled(belowWaist), sampled(aboveHem), hair]),
   };
@@ -44,7 +55,7 @@ function sculptHalf(surface: Surface): Half {
 function simplify(surface: Surface, half: Half, triangles: number) {
   const guarded: [field: Float32Array, weight: number][] = [
     ...axesOf(surface, half.normal).map((axis): [Float32Array, number] => [axis, 0.3]),
-    [fieldOf(surface, (v) => half.tone[v * 2 + 1]), 0.6],
+    [fieldOf(surface, (v) => half.tone[v * 2 + 1]), 0.8],
     [fieldOf(surface, (v) => half.grain[v * 4 + 2]), 0.15],
     [fieldOf(surface, (v) => clamp(half.cover[v * 3 + 2], -0.5, 0.5)), 0.6],
     [fieldOf(surface, (v) => half.near.share[v * MUSCLES_PER_VERTEX]), 0.4],

@@ -1,6 +1,6 @@
 // The dense left half of the skin, and arithmetic on fields that hold one value for each of its vertices.
 import type { Vec3 } from '../../rig/maths';
-import { length } from '../shape/solids';
+import { meshNormals, normalise } from '../mesh-normals';
 
 export interface Surface {
   count: number;
@@ -111,30 +111,9 @@ export function grow({ count, neighbourStart, neighbours }: Surface, seed: reado
 }
 
 export function normalsOf(surface: Surface, position: Float32Array, blurRounds: number) {
-  const { triangles } = surface;
-  const sums = new Float32Array(position.length);
-  for (let at = 0; at < triangles.length; at += 3) {
-    const a = triangles[at] * 3;
-    const b = triangles[at + 1] * 3;
-    const c = triangles[at + 2] * 3;
-    for (let axis = 0; axis < 3; axis++) {
-      const u = (axis + 1) % 3;
-      const v = (axis + 2) % 3;
-      const area =
-        (position[b + u] - position[a + u]) * (position[c + v] - position[a + v]) -
-        (position[b + v] - position[a + v]) * (position[c + u] - position[a + u]);
-      sums[a + axis] += area;
-      sums[b + axis] += area;
-      sums[c + axis] += area;
-    }
-  }
-  for (let at = 0; at < sums.length; at += 3) if (surface.position[at] === 0) sums[at] = 0;
-  const normals = blurVectors(surface, sums, blurRounds);
-  for (let at = 0; at < normals.length; at += 3) {
-    const size = length(normals[at], normals[at + 1], normals[at + 2]) || 1;
-    for (let axis = 0; axis < 3; axis++) normals[at + axis] /= size;
-  }
-  return normals;
+  const normals = meshNormals(surface.triangles, position);
+  for (let at = 0; at < normals.length; at += 3) if (surface.position[at] === 0) normals[at] = 0;
+  return normalise(blurVectors(surface, normals, blurRounds));
 }
 
 /** Blurs each label's patch. Gives every vertex its `kept` strongest labels, strongest first, and their shares. */

@@ -1,7 +1,6 @@
 // Which bones carry each point of skin, and the core point that it turns about.
 import { ARM, LEG } from '../../rig/limb-frames';
 import { mix, smoothstep, type Vec3 } from '../../rig/maths';
-import { arm, trunk } from '../shape/body';
 import { handShares } from '../shape/hand';
 import { chain, type Shares } from '../shape/shares';
 import { SKIN_BONE, SKIN_BONES } from '../skin-bones';
@@ -9,7 +8,10 @@ import { blur, blurVectors, vectorAt, type Surface } from './surface';
 
 function armShare(p: Vec3) {
   if (p[0] > 36) return p[1] > 72 ? 1 : 0;
-  return p[1] < 115 ? 0 : smoothstep(-5, 6, ARM.toLocal(p)[1]) * smoothstep(-5, 4, trunk(p) - arm(p));
+  if (p[1] < 115) return 0;
+  // The arm's pull fades slowly down the chest and lat, which stretch like webs as it rises.
+  const [out, down] = ARM.toLocal(p);
+  return smoothstep(-6, 10, down - 0.07 * Math.min(out, 0) ** 2);
 }
 
 function legShare(p: Vec3) {
@@ -48,7 +50,11 @@ function legShares(p: Vec3, share: number): Shares {
 }
 
 function trunkShares([x, y, z]: Vec3, share: number): Shares {
-  const girdle = smoothstep(2, 15, x) * smoothstep(122, 142, y) * smoothstep(158, 151, y);
+  const behind = smoothstep(3, -6, z);
+  const girdle =
+    smoothstep(0, mix(17, 11, behind), x) *
+    smoothstep(mix(126, 120, behind), mix(148, 144, behind), y) *
+    smoothstep(160, 150, y);
   return chain(share, [
     ['clavicle', 1 - girdle],
     ['pelvis', smoothstep(97, 110, y)],
@@ -79,7 +85,12 @@ const between = (a: Vec3, b: Vec3, share: number): Vec3 => [
 function coreAt(p: Vec3): Vec3 {
   const inTrunk: Vec3 = [p[0] * 0.7 * smoothstep(158, 148, p[1]), p[1], mix(-2, p[2], 0.4)];
   const inArm = armShare(p);
-  if (inArm) return between(inTrunk, ARM.toBind([0, Math.max(0, ARM.toLocal(p)[1]), 0]), smoothstep(0, 0.5, inArm));
+  if (p[1] > 115 || inArm) {
+    const [out, down] = ARM.toLocal(p);
+    const deep = between(inTrunk, ARM.toBind([0, down, 0]), smoothstep(0, 0.5, inArm));
+    const nearShoulder = smoothstep(5, 12, p[0]) * smoothstep(20, 8, down) * smoothstep(115, 125, p[1]);
+    return between(deep, p, nearShoulder * mix(0.8, 0.5, smoothstep(-5, 0, out)));
+  }
   const inLeg = smoothstep(0, 0.5, legShare(p)) * smoothstep(0, 5, p[0] + Math.max(0, 83 - p[1]));
   return between(inTrunk, LEG.toBind([0, Math.max(0, LEG.toLocal(p)[1]), -1]), inLeg);
 }

@@ -1,4 +1,6 @@
 // The attributes are described in figure/figure.ts. Lights are fixed to the camera.
+import { HEM, WAISTBAND } from '../../figure/shape/shorts';
+import { FIBRE_TILE } from './fibre-texture';
 import { OCCLUSION_GLSL } from './occlusion';
 
 const VARYINGS = /* glsl */ `
@@ -16,7 +18,7 @@ export const FLESH_VERTEX_GLSL = /* glsl */ `
 
   void main() {
     vNormal = normalMatrix * normal;
-    vGrain = grain.xyz;
+    vGrain = vec3(grain.xy / vec2(${FIBRE_TILE.join()}), grain.z);
     vCover = cover;
     vTone = vec2(tone.x, tone.y * mix(.25, 1., openness(position, normal)));
     vLit = lit;
@@ -27,16 +29,47 @@ export const FLESH_VERTEX_GLSL = /* glsl */ `
 
 export const FLESH_FRAGMENT_GLSL = /* glsl */ `
   ${VARYINGS}
-  const vec3 KEY = normalize(vec3(-.5, .65, .6));
+  uniform sampler2D fibres;
+
+  const vec3 KEY = normalize(vec3(-.52, .66, .54));
+  const vec3 GLINT = normalize(KEY + vec3(0., 0., 1.));
+  const vec3 FILL = normalize(vec3(.8, -.05, .55));
+  const vec3 TENDON = vec3(.67, .665, .66);
+  const vec3 MUSCLE = vec3(.52, .515, .52);
+  const vec3 CLOTH = vec3(.085, .098, .125);
+  const vec3 HAIR = vec3(.11, .11, .12);
+  const vec3 PRIMARY = vec3(.68, .024, .018);
+  const vec3 SECONDARY = vec3(.9, .33, .14);
+
+  float past(float depth, float pixel) {
+    return clamp(depth / pixel + .5, 0., 1.);
+  }
 
   void main() {
-    vec3 facing = normalize(vNormal);
-    float fibre = (sin(vGrain.x * 9.) * .6 + sin(vGrain.x * 14.3 + 1.) * .4) * vGrain.z * (1. - smoothstep(.15, .5, fwidth(vGrain.x)));
-    float covered = smoothstep(-.1, .1, max(min(vCover.x, vCover.y), vCover.z));
-    vec3 colour = mix(vec3(mix(.72, .56, vTone.x)), vec3(.09, .1, .125), covered);
-    vec3 glow = mix(vec3(.92, .38, .2), vec3(.75, .04, .025), smoothstep(.35, .65, vLit.y / (vLit.x + .001)));
-    colour = mix(colour, glow * (.8 + .2 * effort), smoothstep(.35, .6, vLit.x)) * (1. + .1 * fibre * (1. - covered));
-    float key = max(dot(facing, KEY) * .8 + .2, 0.);
-    gl_FragColor = vec4(sqrt(colour * (key * key + .22 + .07 * facing.y) * vTone.y), 1.);
+    float pixel = fwidth(vCover.x) + .02;
+    float clothed = past(min(vCover.x, vCover.y), pixel);
+    float trim = 1. - past(min(vCover.x - float(${WAISTBAND}), vCover.y - float(${HEM})), pixel);
+    float hair = past(vCover.z, .2);
+    float lit = smoothstep(.36, .6, vLit.x);
+    float matt = max(clothed, hair);
+
+    vec2 fibre = (texture2D(fibres, vGrain.xy).rg - .5) * vGrain.z * mix(1. + .4 * lit, .7 * lit, clothed);
+    vec2 across = vec2(dFdx(vGrain.x), dFdy(vGrain.x));
+    across *= inversesqrt(dot(across, across) + 1e-12);
+    vec3 facing = normalize(vNormal - vec3(across * fibre.y * .26, 0.));
+
+    vec3 colour = mix(mix(TENDON, MUSCLE, vTone.x), HAIR, hair);
+    colour = mix(colour, CLOTH * (1. + .7 * trim), clothed);
+    vec3 glow = mix(SECONDARY, PRIMARY, smoothstep(.38, .62, vLit.y / (vLit.x + .001))) * (.78 + .27 * effort);
+    colour = mix(colour, glow * (1. - clothed * (.14 + .24 * trim)), lit) * (1. + .42 * fibre.x);
+
+    float key = max(dot(facing, KEY) * .78 + .22, 0.);
+    float edge = 1. - clamp(facing.z, 0., 1.);
+    float light = 1.12 * key * key + .2 * max(dot(facing, FILL), 0.) + .13 + .1 * lit + .05 * facing.y;
+    float glint = max(dot(facing, GLINT), 0.);
+    glint /= 26. - 25. * glint;
+    float rim = edge * edge * edge * max(facing.x * .85 + facing.y * .4, 0.);
+    colour = colour * light * (1. - .45 * edge * edge) + (.15 - .125 * matt) * glint * glint * (1. - lit * vec3(0., .45, .55)) + .2 * rim;
+    gl_FragColor = vec4(sqrt(max(colour * vTone.y, 0.)), 1.);
   }
 `;

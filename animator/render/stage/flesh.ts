@@ -1,10 +1,12 @@
 import { BufferAttribute, BufferGeometry, DynamicDrawUsage, Mesh, ShaderMaterial } from 'three';
 import { MUSCLES_PER_VERTEX, type Figure } from '../../figure/figure';
+import { meshNormals } from '../../figure/mesh-normals';
 import { skin } from '../../figure/skin';
 import type { LitMuscle } from '../../motion/performance';
 import { smoothstep } from '../../rig/maths';
 import { MIRROR } from '../../rig/skeleton';
 import type { Stance } from '../../rig/stance';
+import { fibreTexture } from './fibre-texture';
 import { FLESH_FRAGMENT_GLSL, FLESH_VERTEX_GLSL } from './flesh-shader';
 import { occlusionUniforms } from './occlusion';
 
@@ -39,6 +41,9 @@ export function createFlesh(figure: Figure): Flesh {
   const everyVertex = new Uint32Array(figure.vertexCount).map((_, vertex) => vertex);
   const position = figure.position.slice();
   const normal = figure.normal.slice();
+  // Stretched skin is shaded by its posed triangles. Only the sculpted detail that they lack turns with the bones.
+  const faceted = meshNormals(figure.index, figure.position);
+  const detailed = { ...figure, normal: figure.normal.map((value, at) => value - faceted[at]) };
   const geometry = new BufferGeometry()
     .setIndex(new BufferAttribute(figure.index, 1))
     .setAttribute('position', new BufferAttribute(position, 3).setUsage(DynamicDrawUsage))
@@ -48,7 +53,7 @@ export function createFlesh(figure: Figure): Flesh {
     .setAttribute('cover', new BufferAttribute(figure.cover, 3));
   const lighting = new BufferAttribute(litShares(figure, []), 2);
   geometry.setAttribute('lit', lighting);
-  const uniforms = { ...occlusionUniforms, effort: { value: 0 } };
+  const uniforms = { ...occlusionUniforms, effort: { value: 0 }, fibres: { value: fibreTexture() } };
   const mesh = new Mesh(
     geometry,
     new ShaderMaterial({ uniforms, vertexShader: FLESH_VERTEX_GLSL, fragmentShader: FLESH_FRAGMENT_GLSL }),
@@ -61,7 +66,9 @@ export function createFlesh(figure: Figure): Flesh {
       lighting.set(litShares(figure, lit)).needsUpdate = true;
     },
     pose(stance, effort) {
-      skin(figure, stance, everyVertex, position, normal);
+      skin(detailed, stance, everyVertex, position, normal);
+      meshNormals(figure.index, position, faceted);
+      for (let at = 0; at < normal.length; at++) normal[at] += faceted[at];
       geometry.attributes.position.needsUpdate = true;
       geometry.attributes.normal.needsUpdate = true;
       uniforms.effort.value = effort;
