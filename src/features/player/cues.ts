@@ -1,7 +1,7 @@
 import { exitMs } from '@/features/routines/movement';
 import type { ChimeName } from '@/services/chimes';
 
-import { BREATH_LABELS, instructionOf, SIDE_LABELS } from './guidance';
+import { BREATH_LABELS, instructionOf, SIDE_LABELS, stepTitle } from './guidance';
 import { breathOf, countdownOf, stageOf } from './moment';
 import { COUNTDOWN_MS, currentStep, pendingNotes, type Run } from './run';
 
@@ -17,8 +17,8 @@ export interface Cue {
 }
 
 function stepCue(run: Run): Cue {
-  const { item, side, isSecondSide, marker } = currentStep(run);
-  const title = side ? `${item.movement.name}, ${side} side` : item.movement.name;
+  const { isSecondSide, marker } = currentStep(run);
+  const title = stepTitle(currentStep(run));
   if (marker && stageOf(run) !== 'lead-in') {
     return { chime: marker.breath, words: `${BREATH_LABELS[marker.breath]}. ${title}.`, tap: true };
   }

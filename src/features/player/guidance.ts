@@ -9,12 +9,15 @@ const TIP_MS = 7000;
 export const SIDE_LABELS = { left: 'Left', right: 'Right' } as const;
 export const BREATH_LABELS = { inhale: 'Inhale', exhale: 'Exhale' } as const;
 
+export const stepTitle = ({ item, side }: Step) => (side ? `${item.movement.name}, ${side} side` : item.movement.name);
+
 /** What to do now, in a word or two, when that is anything but holding the position. */
 export function instructionOf(run: Run): string | undefined {
+  const { marker, isSecondSide } = currentStep(run);
   const stage = stageOf(run);
-  if (stage === 'work') return undefined;
+  if (stage === 'work') return marker && BREATH_LABELS[marker.breath];
   if (stage === 'exit') return 'Come out slowly';
-  if (currentStep(run).isSecondSide) return 'Change sides';
+  if (isSecondSide) return 'Change sides';
   return stage === 'entry' ? 'Move in slowly' : 'Get ready';
 }
 
@@ -25,6 +28,7 @@ export function sideNoteOf({ item, side }: Step): string | undefined {
 
 /** The one line of advice on screen: how to begin, then each tip in turn, then the way out. */
 export function tipOf(run: Run): string | undefined {
+  if (run.timeline.continuous) return 'Follow the figure, and move with your breath.';
   const { movement } = currentStep(run).item;
   const stage = stageOf(run);
   if (stage === 'lead-in') return movement.steps[0];

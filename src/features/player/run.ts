@@ -58,6 +58,13 @@ export function pendingNotes(run: Run): Movement[] {
   return unread.filter(({ id }, index) => unread.findIndex((other) => other.id === id) === index);
 }
 
+/** The question that the run is waiting to have answered. */
+export function questionOf(run: Run): 'leave' | 'safety' | 'resume' | undefined {
+  if (run.pause === 'leaving') return 'leave';
+  if (pendingNotes(run).length > 0) return 'safety';
+  return run.pause === 'away' ? 'resume' : undefined;
+}
+
 export const isPlaying = (run: Run) => !run.done && run.pause === null && pendingNotes(run).length === 0;
 
 /** How many items ran to their end on every side. */
@@ -120,11 +127,9 @@ export function reduceRun(run: Run, action: RunAction): Run {
   switch (action.type) {
     case 'elapse':
       return elapse(run, action.ms);
-    case 'pause': {
-      // A question that is already on screen waits for the user, and needs no resume prompt on top.
-      const isAsking = run.pause === 'leaving' || pendingNotes(run).length > 0;
-      return isAsking && action.reason !== 'leaving' ? run : { ...run, pause: action.reason };
-    }
+    case 'pause':
+      // A question that is already on screen needs no resume prompt on top.
+      return questionOf(run) && action.reason !== 'leaving' ? run : { ...run, pause: action.reason };
     case 'resume':
       return { ...run, pause: null };
     case 'skip':

@@ -5,8 +5,8 @@ import { movementFor } from '@/db/content';
 import { mediaFor } from '@/db/media';
 import { updateTable, useTable } from '@/db/user-store';
 
-import { withCustomTime } from '../custom-times';
-import { buildTimeline } from '../timeline';
+import { clampSeconds, withCustomTime } from '../custom-times';
+import { buildTimeline, type TimelineItem } from '../timeline';
 
 /** A routine's timeline, with the user's own times and their time to change sides. */
 export function useTimeline(routine: Routine) {
@@ -20,6 +20,8 @@ export function useTimeline(routine: Routine) {
 
 export const useRoutineTotalSec = (routine: Routine) => useTimeline(routine).totalMs / 1000;
 
-export function saveCustomTime(routine: Routine, itemIndex: number, seconds: number) {
-  updateTable('customTimes', (times) => withCustomTime(times, routine, itemIndex, seconds));
+/** Saves a longer or shorter time for an item, within its limits. */
+export function adjustTime(routine: Routine, item: TimelineItem, changeSec: number) {
+  const seconds = clampSeconds(item.seconds + changeSec, item.minSec);
+  updateTable('customTimes', (times) => withCustomTime(times, routine, item.index, seconds));
 }

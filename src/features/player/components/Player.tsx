@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import type { Routine } from '@/data/schema';
+import { classes } from '@/lib/classes';
+
+import { useCues } from '../hooks/useCues';
+import { useKeys } from '../hooks/useKeys';
+import { usePlayerExit } from '../hooks/usePlayerExit';
+import { usePlayerSizes } from '../hooks/usePlayerSizes';
+import { useRecentRecord } from '../hooks/useRecentRecord';
+import { useSession } from '../hooks/useSession';
+import { CountdownRing } from './CountdownRing';
+import { PlayerControls } from './PlayerControls';
+import { PlayerQuestion } from './PlayerQuestion';
+import { PlayerVideo } from './PlayerVideo';
+import { RoutineProgress } from './RoutineProgress';
+import { StageLabels } from './StageLabels';
+import { StepCaption } from './StepCaption';
+
+export function Player({ routine }: { routine: Routine }) {
+  const insets = useSafeAreaInsets();
+  const { ring, isCompact } = usePlayerSizes();
+  const store = useSession(routine);
+  const { muted, toggleMuted } = useCues(store);
+  useRecentRecord(store, routine.id);
+  const { askToLeave, leave } = usePlayerExit(store, routine.id);
+  useKeys(store, { m: toggleMuted, escape: askToLeave });
+  const gutter = isCompact ? 'px-4' : 'px-5';
+
+  return (
+    <View role="main" aria-label={routine.title} className="flex-1 bg-ground" style={{ paddingBottom: insets.bottom }}>
+      <View className="flex-1 overflow-hidden rounded-b-[28px] bg-stage" style={{ paddingTop: insets.top }}>
+        <View className="flex-row items-center gap-1 px-2 pt-2">
+          <IconButton icon="close" label="Close" variant="ghost" iconSize={26} onPress={askToLeave} />
+          <RoutineProgress store={store} />
+          <IconButton
+            icon={muted ? 'volume-mute' : 'volume-high'}
+            label={muted ? 'Unmute' : 'Mute'}
+            variant="ghost"
+            onPress={toggleMuted}
+          />
+        </View>
+        <View className="flex-1 justify-end">
+          <PlayerVideo store={store} />
+          <View className={classes('absolute inset-x-0 top-2 flex-row items-start', gutter)}>
+            <View className="flex-1">
+              <StageLabels store={store} />
+            </View>
+            <CountdownRing store={store} size={ring} />
+          </View>
+        </View>
+      </View>
+      <View className={classes('w-full max-w-[760px] self-center', gutter)}>
+        <StepCaption store={store} />
+        <PlayerControls store={store} routine={routine} />
+      </View>
+      <PlayerQuestion store={store} onLeave={leave} />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+
+import { MAX_SEC, STEP_SEC } from '../custom-times';
+import type { TimelineItem } from '../timeline';
+
+interface TimeStepperProps {
+  item: TimelineItem;
+  onAdjust: (changeSec: number) => void;
+}
+
+export function TimeStepper({ item: { movement, seconds, minSec }, onAdjust }: TimeStepperProps) {
+  return (
+    <View className="flex-row items-center rounded-full bg-raised">
+      <IconButton
+        icon="remove"
+        label={`Less time for ${movement.name}`}
+        accessibilityHint={`Now ${seconds} seconds`}
+        variant="ghost"
+        colour="ink"
+        iconSize={20}
+        disabled={seconds <= minSec}
+        onPress={() => onAdjust(-STEP_SEC)}
+      />
+      <Text variant="numeral" aria-live="polite" maxFontSizeMultiplier={1.2} className="-mx-1 min-w-10 text-center">
+        {seconds}
+        <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-[12px]">
+          {' s'}
+        </Text>
+      </Text>
+      <IconButton
+        icon="add"
+        label={`More time for ${movement.name}`}
+        accessibilityHint={`Now ${seconds} seconds`}
+        variant="ghost"
+        colour="ink"
+        iconSize={20}
+        disabled={seconds >= MAX_SEC}
+        onPress={() => onAdjust(STEP_SEC)}
+      />
+    </View>
+  );
+}
