@@ -32,7 +32,7 @@ const fibres = [-1, 0, 1].map((lane) => {
 });
 
 function draw(name: string, pixels: number, scale: number, background?: string) {
-  const mark = `<g fill="${colours.lime}" transform="scale(${scale * 800}) rotate(24)">${fibres.join('')}</g>`;
+  const mark = `<g fill="${colours.lime}" transform="scale(${scale * 1020} ${scale * 800}) rotate(26)">${fibres.join('')}</g>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="-500 -500 1000 1000">${mark}</svg>`;
   return sharp(Buffer.from(svg))
     .flatten(background ? { background } : false)

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import type { TabName } from '@/lib/routes';
 
-const ICONS = { Body: 'body', Stretch: 'timer', Yoga: 'flower', Favourites: 'heart', Settings: 'settings' } as const;
+const ICONS = { Body: 'body', Stretch: 'timer', Yoga: 'leaf', Favourites: 'heart', Settings: 'settings' } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (

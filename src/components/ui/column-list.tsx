@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER } from '@/lib/theme';
@@ -7,6 +7,7 @@ import { GUTTER } from '@/lib/theme';
 import { useColumns } from './use-columns';
 
 interface ColumnListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
+  ref?: Ref<FlashListRef<Item>>;
   renderItem: (item: Item) => ReactElement;
 }
 

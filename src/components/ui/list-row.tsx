@@ -12,6 +12,8 @@ import { Thumbnail } from './thumbnail';
 interface ListRowProps extends Omit<ControlProps, 'label'> {
   title: string;
   thumbnail?: BundledFile;
+  /** A picture that is not a file, in the thumbnail's place. */
+  leading?: ReactNode;
   icon?: IconName;
   subtitle?: string;
   /** One line in small capitals. */
@@ -25,6 +27,7 @@ interface ListRowProps extends Omit<ControlProps, 'label'> {
 export function ListRow({
   title,
   thumbnail,
+  leading,
   icon,
   subtitle,
   facts,
@@ -43,6 +46,7 @@ export function ListRow({
       {...props}
     >
       {thumbnail !== undefined && <Thumbnail source={thumbnail} />}
+      {leading}
       {icon && (
         <View className="h-10 w-10 items-center justify-center rounded-xl bg-raised">
           <Icon name={icon} colour="soft" />

@@ -35,14 +35,15 @@ const layoutFor = (kind: ToastKind) =>
   };
 
 const LAYOUTS = { success: layoutFor('success'), info: layoutFor('info'), error: layoutFor('error') };
-const TAB_BAR_CLEARANCE = 76;
+/** Clears the tab bar and the banner or pinned button above it. */
+const CLEARANCE = 144;
 
 /** Toasts never take a touch meant for what is under them. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   return (
     <View className="pointer-events-none absolute inset-0 overflow-hidden web:[&_*]:!pointer-events-none">
-      <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + TAB_BAR_CLEARANCE} swipeable={false} />
+      <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + CLEARANCE} swipeable={false} />
     </View>
   );
 }

@@ -23,7 +23,13 @@ export function RoutineCard({ routine }: { routine: Routine }) {
 
   return (
     <View className="mb-4 grow">
-      <Pressable role="button" aria-label={label} accessibilityHint={routine.purpose} onPress={open} className="grow overflow-hidden rounded-card border border-line bg-surface active:opacity-80">
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityHint={routine.purpose}
+        onPress={open}
+        className="grow overflow-hidden rounded-card border border-line bg-surface active:opacity-80"
+      >
         <View className="flex-row gap-0.5">
           <Image
             source={coverFor(routine.id)}
@@ -48,7 +54,7 @@ export function RoutineCard({ routine }: { routine: Routine }) {
             <Text variant="numeral" className="text-[14px]">
               {total}
             </Text>
-            <Text variant="fact">{contents}</Text>
+            <Text variant="fact">{`${contents} · ${routine.level}`}</Text>
           </View>
         </View>
         <AccessBadge access={access} className="absolute left-2.5 top-2.5 bg-ground" />

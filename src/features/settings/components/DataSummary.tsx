@@ -27,7 +27,7 @@ export function DataSummary() {
       <Section title="In the app">
         <View className="flex-row flex-wrap gap-2">
           {COUNTED_TABLES.map((table) => (
-            <Card key={table} accessible className="min-w-[45%] grow gap-0">
+            <Card key={table} accessible className="grow basis-[45%] gap-0">
               <Text variant="numeral" className="text-[26px] leading-[34px]">
                 {content[table].all.length}
               </Text>
