@@ -10,7 +10,7 @@ import { pad } from '../parts/upholstery';
 import { ATTACHMENTS, type AttachmentName } from './attachments';
 import { cableDrive } from './cable-drive';
 
-const SEAT = 40;
+const SEAT = 38;
 const STACK = 132;
 
 /** A long low bench with foot plates, facing a low pulley. */
@@ -18,7 +18,7 @@ export function seatedRow(options: Placement & { attachment?: AttachmentName } =
   const attachment = ATTACHMENTS[options.attachment ?? 'vHandle']('L');
   const stack = weightStack({ at: [0, STACK], turn: 180, height: 190 });
   const pulley = spot(atY(stack.outlet, 62).setZ(STACK - 17));
-  const [foot, normal] = [spot([14, 32, 86]), pitched(155)];
+  const [foot, normal] = [spot([14, 28, 88]), pitched(155)];
   const behindPlates = along(foot, normal, -4.5);
   const frame = [
     ...pad([0, SEAT, -12], UP, 30, 76),
@@ -26,7 +26,7 @@ export function seatedRow(options: Placement & { attachment?: AttachmentName } =
     ...[-38, 14].map((z) => post([0, SEAT - 9, z])),
     ...crossFoot(-38),
     tie([0, -38], [0, STACK]),
-    ...pair(box([17, 2, 34], along(foot, normal, -1), 'iron', { up: normal })),
+    ...pair(box([17, 2, 34], along(along(foot, normal, -1), pitched(65), 7), 'iron', { up: normal })),
     beam(atX(behindPlates, -20), atX(behindPlates, 20), { width: 5, across: normal }),
     post(atX(behindPlates, 0)),
     post([0, 66, pulley[2] + 5], { width: 5 }),

@@ -6,7 +6,7 @@ import { pair } from '../parts/tracks';
 import { pad } from '../parts/upholstery';
 
 const ARM_REST = 132;
-const BACK = -12;
+const BACK = -13;
 const FRAME = BACK - 10;
 
 /** A back pad and forearm rests, high enough for the legs to hang. */

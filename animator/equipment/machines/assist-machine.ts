@@ -11,7 +11,7 @@ const STACK = 72;
 const RAIL = 56;
 const HEIGHT = 236;
 const BAR_HEIGHT = 226;
-const DIP_HEIGHT = 140;
+const DIP_HEIGHT = 114;
 const KNEE_ABOVE_PAD = 5.5;
 
 /** A kneeling pad that sinks under the figure and so lifts the stack, below pull-up grips and between dip grips. */

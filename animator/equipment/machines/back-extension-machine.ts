@@ -10,9 +10,9 @@ const BACK_ROLLER = 7;
 
 /** A roller across the shoulder blades, pushed back about the hips, with the feet braced on a plate. */
 export function backExtensionMachine(options: Placement = {}) {
-  const seat = stool(58);
+  const seat = stool(56);
   const { hip } = seat.features;
-  const [foot, normal] = [spot([11, 24, 66]), pitched(125)];
+  const [foot, normal] = [spot([11, 20, 70]), pitched(125)];
   const under = along(foot, normal, -1).setX(0);
   const frame = [
     ...seat.pieces,

@@ -16,7 +16,6 @@ import {
   handGrip,
   held,
   rod,
-  soft,
   towards,
   tube,
   UP,
@@ -83,18 +82,18 @@ export function standingCalfMachine(options: Placement = {}) {
 
 /** Pads on the knees lift a plate-loaded lever that runs forward between the legs. */
 export function seatedCalfMachine(options: Placement = {}) {
-  const seat = stool(54);
+  const seat = stool(52);
   const step = toeStep(54);
   const pivot = vec([0, 30, 4]);
   const moving = (body: BodyView) => {
-    const face = atX(riding(body, 'thighL', [0, -35, 6.4]), 0);
+    const face = atX(riding(body, 'thighL', [0, -35, 8]), 0);
     const up = body.direction('thighL', [0, 0, 1]).setX(0).normalize();
     const yoke = along(face, up, 9);
     const link = along(face, UP, -38).setZ(40);
     const lever = towards(pivot, link);
     const horn = vec(lever).cross(vec(ACROSS));
     return [
-      ...pair(...pad(atX(face, 11), vec(up).negate(), 17, 16).map(soft)),
+      ...pair(...pad(atX(face, 11), vec(up).negate(), 17, 16)),
       rod(atX(yoke, -18), atX(yoke, 18), 2, 'frame'),
       rod(yoke, link, 1.6),
       beam(pivot, along(pivot, lever, 92), { width: 5 }),

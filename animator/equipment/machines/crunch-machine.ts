@@ -2,7 +2,7 @@ import { loose, plane, riding } from '../parts/contacts';
 import { post, tie } from '../parts/frame';
 import { placed, type Placement } from '../parts/placement';
 import { rollerPair, stool } from '../parts/seating';
-import { along, atX, beams, bothSides, FORWARD, handGrip, held, rod, soft, tube, vec } from '../parts/solids';
+import { along, atX, beams, bothSides, FORWARD, handGrip, held, rod, tube, vec } from '../parts/solids';
 import { pad } from '../parts/upholstery';
 import type { BodyView, Prop } from '../prop';
 import { LEVER_X, rotary } from './rotary';
@@ -17,7 +17,7 @@ function yoke(body: BodyView) {
   return [
     ...beams([atX(PIVOT, LEVER_X), atX(centre, LEVER_X)], { width: 4, depth: 5 }),
     rod(atX(centre, LEVER_X), atX(centre, 18), 2, 'frame'),
-    ...pad(riding(body, 'chest2', [0, 6, -8.2]), body.direction('chest2', FORWARD), 30, 24).map(soft),
+    ...pad(riding(body, 'chest2', [0, 6, -8.2]), body.direction('chest2', FORWARD), 30, 24),
     ...bothSides((out, side) => {
       const { point, thumb } = body.grip(side);
       const horn = [atX(centre, out * 17), riding(body, 'chest2', [out * 17, 34, -14]), along(point, thumb, 9)];

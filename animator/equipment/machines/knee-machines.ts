@@ -1,7 +1,7 @@
 import { plane, rail, spot } from '../parts/contacts';
 import { crossFoot, post, tie } from '../parts/frame';
 import { placed, type Placement } from '../parts/placement';
-import { backedSeat, seatHandles } from '../parts/seating';
+import { seatWithGrips } from '../parts/seating';
 import { along, beams, grip, pitched, tube, UP, vec, type Point } from '../parts/solids';
 import { pair } from '../parts/tracks';
 import { padBetween } from '../parts/upholstery';
@@ -17,9 +17,15 @@ function shinLever(knee: Point, sense: 1 | -1, frame: Piece[], stackZ: number) {
 }
 
 function kneeSeat() {
-  const seat = backedSeat({ height: 58, incline: 76, front: 30, backLength: 66, seatWidth: 40, backWidth: 32 });
-  const { pieces, handle } = seatHandles(seat.features.hip, 0);
-  return { pieces: [...seat.pieces, ...pieces], features: { ...seat.features, handle, knee: spot([8.8, 65, 42.9]) } };
+  const { pieces, features } = seatWithGrips({
+    height: 56,
+    incline: 76,
+    front: 30,
+    backLength: 66,
+    seatWidth: 40,
+    backWidth: 32,
+  });
+  return { pieces, features: { ...features, knee: spot([8.8, 64, 42.8]) } };
 }
 
 export function legExtension(options: Placement = {}) {
@@ -29,7 +35,7 @@ export function legExtension(options: Placement = {}) {
 
 export function seatedLegCurl(options: Placement = {}) {
   const { pieces, features } = kneeSeat();
-  const thighClamp = rollerArm(features.knee, [0, 78.5, 33]);
+  const thighClamp = rollerArm(features.knee, [0, 79, 33]);
   return placed('seated leg curl', options, shinLever(features.knee, 1, [...pieces, ...thighClamp], -8), features);
 }
 
@@ -37,8 +43,8 @@ export function seatedLegCurl(options: Placement = {}) {
 export function lyingLegCurl(options: Placement = {}) {
   const ridge = vec([0, 70, 0]);
   const [headward, footward] = [pitched(-12), pitched(192)];
-  const hip = along(ridge, UP, 8.5);
-  const knee = spot(along(hip, footward, 43).setX(8.8));
+  const hip = along(ridge, UP, 10.5);
+  const knee = spot(along(hip, pitched(193), 43).setX(8.8));
   const under = (direction: Point, distance: number) => along(along(ridge, direction, distance), UP, -9.7);
   const [front, rear] = [under(headward, 52), under(footward, 28)];
   const frame = [

@@ -4,7 +4,7 @@ import { plane, spot } from '../parts/contacts';
 import { post, skid, tie } from '../parts/frame';
 import { placed, type Placement } from '../parts/placement';
 import { loadedSleeve } from '../parts/plates';
-import { backedSeat, seatHandles } from '../parts/seating';
+import { seatWithGrips } from '../parts/seating';
 import { ACROSS, along, atX, beam, beams, between, box, framed, pitched, rod, type Point } from '../parts/solids';
 import { carry, guidedHandle, movingSurface, pair, slide } from '../parts/tracks';
 import { pad } from '../parts/upholstery';
@@ -43,41 +43,32 @@ const carriage = (from: Vector3, to: Vector3, load: Vector3) => [
   rod(atX(load, -from.x - 6), atX(load, from.x + 6), 2.5, 'frame'),
 ];
 
-/** The sled follows the ball of the left foot, so it serves presses and calf raises alike. */
+/** A reclined seat below a sled that the feet push up 45° rails. */
 export function legPress(options: Placement = {}) {
-  const seat = backedSeat({ height: 42, incline: 28, tilt: 35, front: 12, seatWidth: 40, backWidth: 38 });
+  const seat = seatWithGrips({ height: 40, incline: 27, tilt: 35, front: 12, seatWidth: 40, backWidth: 38 });
   const { hip } = seat.features;
-  const handles = seatHandles(hip, 4);
   const [uphill, above, normal, toeward] = [pitched(45), pitched(135), pitched(212), pitched(122)];
   const at = (x: number, up: number, over: number) => along(along(hip, uphill, up), above, over).setX(x);
-  const foot = at(15, 90, 12);
+  const foot = at(15, 90, 4);
   const onPlate = (toward: number, behind: number) => along(along(foot, toeward, toward), normal, -behind).setX(0);
   const track = slide(along(foot, normal, BALL_ABOVE_SOLE), uphill, normal);
   const sled = [
-    framed(box([68, 2, 46], onPlate(4, 1), 'iron', { up: normal })),
+    framed(box([68, 2, 46], onPlate(7, 1), 'iron', { up: normal })),
     ...pair(
       ...beams([onPlate(22, 4.5).setX(28), at(28, 88, -28)], { width: 5 }),
       beam(onPlate(20, 5).setX(28), at(28, 122, -4), { width: 4 }),
     ),
     ...carriage(at(28, 84, -30), at(28, 130, -30), at(0, 122, -4)),
   ];
-  const fixed = [
-    ...seat.pieces,
-    ...handles.pieces,
-    ...rails(at(28, -8, -30).addScaledVector(uphill, 12), at(28, 150, -30)),
-    tie([0, 0], [0, 24]),
-  ];
+  const fixed = [...seat.pieces, ...rails(at(28, 8, -30), at(28, 150, -30)), tie([0, 0], [0, 24])];
   const moving = (body: BodyView) => carry(track, sled, body.joint('toesL'));
-  const edge = onPlate(-15, 0).setX(11);
   return placed(
     'leg press',
     options,
     { fixed, moving },
     {
       ...seat.features,
-      handle: handles.handle,
       plate: movingSurface('foot plate', slide(foot, uphill), normal),
-      plateEdge: movingSurface('edge of the foot plate', slide(edge, uphill), normal),
     },
   );
 }
@@ -85,7 +76,7 @@ export function legPress(options: Placement = {}) {
 /** The sled carries the back and shoulders and follows the hips. The trunk leans back 35°. */
 export function hackSquat(options: Placement = {}) {
   const [uphill, front, normal] = [pitched(125), pitched(35), pitched(118)];
-  const top = spot([0, 92, -22]);
+  const top = spot([0, 84, -22]);
   const at = (x: number, up: number, before: number) => along(along(top, uphill, up), front, before).setX(x);
   const track = slide(top, uphill);
   const yoke = shoulderYoke(at, -22);
@@ -95,8 +86,8 @@ export function hackSquat(options: Placement = {}) {
     ...[0, 58].map((up) => crossBeam(at(0, up, -22), 26, front)),
     ...carriage(at(24, -6, -27), at(24, 64, -27), at(0, 56, -44)),
   ];
-  const foot = along(along(at(16, -78, 32), normal, -8), pitched(28), 5);
-  const deck = along(foot, normal, -1).setX(0);
+  const foot = along(at(16, -78, 32), normal, -8);
+  const deck = along(along(foot, normal, -1), pitched(28), 6).setX(0);
   const fixed = [
     ...rails(at(24, -68, -27), at(24, 84, -27)),
     box([70, 2, 52], deck, 'iron', { up: normal }),

@@ -1,11 +1,10 @@
-import { mix, radians, type Vec3 } from '../../rig/maths';
+import { radians, type Vec3 } from '../../rig/maths';
 import { plane } from './contacts';
 import { along, pitched } from './solids';
 import { PAD_THICKNESS, padBetween } from './upholstery';
 
-/** How far the hip joints are from a pad under the buttocks, and from an upright one behind them. */
-export const HIP_ABOVE_SEAT = 10;
-const HIP_BEFORE_BACK = 12;
+/** How far the hip joints are from a pad under the buttocks, or from one behind them. */
+export const HIP_ABOVE_SEAT = 12;
 
 export interface SeatShape {
   /** Of the seat, under the hips. */
@@ -28,8 +27,7 @@ export function seatPads(shape: SeatShape) {
   const [seatward, seatNormal] = [pitched(tilt), pitched(90 + tilt)];
   const [backward, backNormal] = [pitched(180 - incline), pitched(90 - incline)];
   const fold = radians(incline - tilt);
-  const depth = mix(HIP_ABOVE_SEAT, HIP_BEFORE_BACK, Math.sin(fold));
-  const behind = fold ? (depth - HIP_ABOVE_SEAT * Math.cos(fold)) / Math.sin(fold) : 2;
+  const behind = HIP_ABOVE_SEAT * Math.tan(fold / 2);
   const hinge = along(along(hip, seatNormal, -HIP_ABOVE_SEAT), seatward, -behind);
   const gap = 0.4 + 3 * Math.sin(fold) ** 2;
   const frameDepth = PAD_THICKNESS + 2.5;

@@ -3,12 +3,12 @@ import type { Vec3 } from '../../rig/maths';
 import { plane, rail } from './contacts';
 import { BASE, crossFoot, post, tie } from './frame';
 import { HIP_ABOVE_SEAT, seatPads, type SeatShape } from './seat';
-import { ACROSS, along, atX, beam, beams, box, disc, grip, pitched, tube, UP, type Point } from './solids';
+import { ACROSS, along, atX, beam, beams, disc, grip, pitched, tube, UP, type Point } from './solids';
 import { pair } from './tracks';
 import { pad, PAD_THICKNESS, roller } from './upholstery';
 
 /** With the feet flat on the floor, the thighs are about level. */
-export const SEAT_HEIGHT = 46;
+const SEAT_HEIGHT = 44;
 
 const seatPost = (top: number, z: number) => [
   post([0, top, z], { width: 4.6, finish: 'steel' }),
@@ -64,27 +64,16 @@ export const rollerPair = (centre: Point) => [
 ];
 
 /** Holds the thighs down on a seat of the usual height. */
-export const thighRollers = () => [...rollerPair([0, 65, 31]), ...seatPost(67, 31)];
+export const thighRollers = () => [...rollerPair([0, 66, 31]), ...seatPost(68, 31)];
 
-/** Grips beside the hips, to hold oneself down by. */
-export function seatHandles([, hipHeight]: Vec3, z = 6) {
-  const y = hipHeight - 9;
-  const under = hipHeight - HIP_ABOVE_SEAT - PAD_THICKNESS - 2.5;
-  return {
-    pieces: [
-      box([10, 4, 8], [0, under, z - 12], 'frame'),
-      ...pair(
-        ...tube(
-          [
-            [0, under, z - 12],
-            [23, under, z - 12],
-            [27, y, z - 9],
-          ],
-          1.5,
-        ),
-        grip([27, y, z - 9], [27, y, z + 11]),
-      ),
-    ],
-    handle: rail('seat handles', [27, y, z - 4], [27, y, z + 6]),
-  };
+/** A `backedSeat` with grips beside the hips, square to arms that reach down to them. */
+export function seatWithGrips(shape: SeatShape) {
+  const seat = backedSeat(shape);
+  const [downTrunk, front] = [pitched(-shape.incline), pitched(90 - shape.incline)];
+  const centre = along(along(seat.features.hip, downTrunk, 12), front, -2).setX(27);
+  const onGrip = (distance: number) => along(centre, pitched(100 - shape.incline), distance);
+  const root = seatPads(shape).underSeat(4);
+  const grips = pair(...tube([root, atX(root, 23), onGrip(-10)], 1.5), grip(onGrip(-9), onGrip(9)));
+  const handle = rail('seat grips', onGrip(-3), onGrip(3));
+  return { ...seat, pieces: [...seat.pieces, ...grips], features: { ...seat.features, handle } };
 }

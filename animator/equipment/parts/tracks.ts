@@ -72,13 +72,13 @@ export const guidedHandle = (name: string, track: Track, restingAxis: Point): Ha
   },
 });
 
-/** A surface that is touched at a track's driving point. */
+/** A plate across the machine that is touched level with a track's driving point. */
 export const movingSurface = (name: string, track: Track, restingNormal: Point): Surface => ({
   kind: 'surface',
   name,
   moves: true,
   locate: (near, side) => {
     const [point, normal] = nearestOn(track, restingNormal, near, side);
-    return { point, normal };
+    return { point: point.setX(near.x), normal };
   },
 });

@@ -54,5 +54,5 @@ export function cuppedDumbbell(settings: { hold: 'goblet' | 'diamond'; weight?: 
     return hexDumbbell(along(centre, axis, -drop), axis, across, weight).map(held);
   };
   const prop: Prop = { name: 'cupped dumbbell', settings, fixed: [], moving };
-  return { ...prop, headRadius: HEADS[weight].radius };
+  return { ...prop, handle: loose('dumbbell'), headRadius: HEADS[weight].radius };
 }
