@@ -10,3 +10,5 @@ export interface Size {
 }
 
 export const square = (side: number): Size => ({ width: side, height: side });
+
+export const CLIP_SIZE = square(1080);

@@ -1,6 +1,6 @@
 import { Box3, Vector3 } from 'three';
 import type { Piece } from '../equipment/prop';
-import type { Frame, LitMuscle } from '../motion/performance';
+import type { Frame, LitMuscle, Performance } from '../motion/performance';
 import { bodyView } from '../rig/body-view';
 
 /** What stays the same through a motion. */
@@ -15,4 +15,9 @@ export function settingFor(frames: readonly Frame[], lit: LitMuscle[], fixedPiec
   const hips = frames.map(({ stance }) => bodyView(stance.bones).joint('pelvis'));
   const { x, z } = new Box3().setFromPoints(hips).getCenter(new Vector3());
   return { lit, fixedPieces, centre: { x, z } };
+}
+
+export function settingOf(performance: Performance) {
+  const frames = performance.keys.map(({ moment }) => performance.frameAt(moment));
+  return settingFor(frames, performance.lit, performance.fixedPieces);
 }

@@ -7,7 +7,7 @@ import { samplesOf } from './camera/samples';
 import { square } from './look';
 import { inRowsOf, saveGrid, type Tile } from './pictures';
 import { settingFor } from './setting';
-import { openStudio } from './studio';
+import { withStudio } from './studio';
 
 export interface Still {
   frame: Frame;
@@ -24,9 +24,8 @@ export async function saveStills(
   stills: readonly Still[],
   { side = 630, columns = 3 } = {},
 ) {
-  const studio = await openStudio(figure);
-  try {
-    const tiles: Tile[] = [];
+  const tiles: Tile[] = [];
+  await withStudio(figure, async (studio) => {
     for (const { frame, view = {}, lit = [], fixedPieces = [], caption } of stills) {
       const action = actionOf(samplesOf(figure), [frame], fixedPieces, view.focus);
       const camera = frameOn(action, { around: view.around ?? 35, above: view.above ?? 10 });
@@ -34,8 +33,6 @@ export async function saveStills(
       await studio.call('pose', frame);
       tiles.push({ pixels: await studio.call('picture', camera, square(side)), caption });
     }
-    await saveGrid(file, inRowsOf(columns, tiles), square(side));
-  } finally {
-    studio.close();
-  }
+  });
+  await saveGrid(file, inRowsOf(columns, tiles), square(side));
 }

@@ -82,3 +82,8 @@ export async function openStudio(figure: Figure): Promise<Studio> {
   });
   return { call: (...message) => send(message), close };
 }
+
+export async function withStudio<Result>(figure: Figure, work: (studio: Studio) => Promise<Result>) {
+  const studio = await openStudio(figure);
+  return work(studio).finally(studio.close);
+}

@@ -1,0 +1,113 @@
+import { Box3, Vector3 } from 'three';
+import type { Figure } from '../../figure/figure';
+import type { Performance, View } from '../../motion/performance';
+import { clamp, mix, radians, smoothstep } from '../../rig/maths';
+import { samplesOn } from './action';
+import { axesOf, type Direction } from './camera';
+import { readPosture, shareAcross, travelOf } from './posture';
+import { samplesOf } from './samples';
+import { look, subjectOf, type Subject } from './sight';
+
+const AROUND = Array.from({ length: 24 }, (_, i) => 180 - 15 * i);
+const ABOVE = [8, 18, 30];
+
+/** What each kind of clip is for. */
+const PURPOSES = {
+  muscle: { muscle: 1.2, movement: 0.5, limbs: 0.4, bends: 0.15, skin: 0.15, front: 0.1 },
+  form: { muscle: 0.1, movement: 0.8, limbs: 0.7, bends: 0.55, skin: 0.4, front: 0.15 },
+  both: { muscle: 0.4, movement: 0.5, limbs: 0.8, bends: 0.55, skin: 0.4, front: 0.17 },
+};
+const THREE_QUARTER_BONUS = 0.09;
+/** A sided movement shows its left, and an even one might as well match. */
+const LEFT_BONUS = 0.025;
+const CROTCH_COST = 1.2;
+const HIDDEN_COST = 2.2;
+const NO_MUSCLE_COST = 0.4;
+const SAME_VIEW_COST = 3;
+
+/** Square centimetres of primary muscle that count as showing it. */
+export function enoughMuscle({ primary, glimpses }: Subject) {
+  const area = glimpses[0].skin.area.reduce((sum, patch, i) => (primary[i] ? sum + patch : sum), 0);
+  return Math.min(0.08 * area, 60);
+}
+
+/** A low figure is best seen from higher up. */
+function naturalHeight({ glimpses }: Subject) {
+  const { y } = new Box3().setFromArray(glimpses[0].skin.position).getSize(new Vector3());
+  return mix(23, 8, smoothstep(30, 110, y));
+}
+
+function best(subject: Subject, view: View, purpose: keyof typeof PURPOSES, unlike?: Direction) {
+  const candidates = (view.around === undefined ? AROUND : [view.around]).flatMap((around) =>
+    (view.above === undefined ? ABOVE : [view.above]).map((above) => ({ around, above })),
+  );
+  const { glimpses, samples, primary } = subject;
+  const focused = samplesOn(samples, view.focus);
+  const counted = focused.map((isFocused, i) => isFocused || primary[i]);
+  const travel = travelOf(glimpses, focused);
+  const postures = glimpses.map(({ frame }) => readPosture(frame.stance, view.focus));
+  const mean = <Key extends string>(readings: Record<Key, number>[], key: Key) =>
+    readings.reduce((sum, reading, i) => sum + reading[key] * glimpses[i].weight, 0);
+
+  const sights = candidates.map((direction) => look(subject, direction, counted));
+  const most = (key: 'muscle' | 'skin') => Math.max(1, ...sights.map((sight) => mean(sight, key)));
+  const [mostMuscle, mostSkin] = [most('muscle'), most('skin')];
+  const needed = purpose === 'form' ? 0 : enoughMuscle(subject);
+  const height = naturalHeight(subject);
+  const worth = PURPOSES[purpose];
+
+  const scores = candidates.map((direction, i) => {
+    const { back } = axesOf(direction);
+    const sight = sights[i];
+    const posture = postures.map((read) => read(back));
+    const around = radians(direction.around);
+    const merit =
+      (worth.muscle * mean(sight, 'muscle')) / mostMuscle +
+      (worth.skin * mean(sight, 'skin')) / mostSkin +
+      worth.movement * shareAcross(travel, back) +
+      worth.limbs * mean(posture, 'limbs') +
+      worth.bends * mean(posture, 'bends') +
+      worth.front * mean(posture, 'front') +
+      THREE_QUARTER_BONUS * Math.abs(Math.sin(2 * around)) +
+      LEFT_BONUS * Math.sin(around);
+    const cost =
+      ((direction.above - height) / 35) ** 2 +
+      CROTCH_COST * mix(mean(posture, 'crotch'), Math.max(...posture.map(({ crotch }) => crotch)), 0.5) +
+      HIDDEN_COST * Math.max(...sight.map(({ hidden, skin }) => hidden / (hidden + skin + 1))) +
+      (sight.some(({ muscle }) => muscle >= needed) ? 0 : NO_MUSCLE_COST) +
+      (unlike ? SAME_VIEW_COST * likeness(direction, unlike) : 0);
+    return merit - cost;
+  });
+  return candidates[scores.indexOf(Math.max(...scores))];
+}
+
+/** 0 for clearly different views. An even movement looks the same from its left and its right, so those are alike too. */
+function likeness(one: Direction, other: Direction) {
+  const apart = (a: number, b: number) => Math.abs(((((a - b) % 360) + 540) % 360) - 180);
+  return clamp(Math.max(1 - apart(one.around, other.around) / 45, 1 - apart(one.around, -other.around) / 30));
+}
+
+export interface Directions {
+  main: Direction;
+  /** Only a repetition has one. */
+  form?: Direction;
+}
+
+function choose({ kind, views }: Performance, subject: Subject): Directions {
+  const { main: mainView = {}, form: formView = {} } = views;
+  if (kind !== 'repetition') return { main: best(subject, mainView, 'both') };
+  const setForm = formView.around === undefined ? undefined : best(subject, formView, 'form');
+  const main = best(subject, mainView, 'muscle', setForm);
+  return { main, form: setForm ?? best(subject, formView, 'form', main) };
+}
+
+const chosen = new WeakMap<Performance, Directions & { subject: Subject }>();
+
+/** Where to look from, measured once for each performance. */
+export function chooseDirections(performance: Performance, figure: Figure) {
+  if (!chosen.has(performance)) {
+    const subject = subjectOf(performance, samplesOf(figure));
+    chosen.set(performance, { subject, ...choose(performance, subject) });
+  }
+  return chosen.get(performance)!;
+}
