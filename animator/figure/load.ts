@@ -15,8 +15,11 @@ const SOURCE_FILES = [
   'figure/figure.ts',
   'figure/mesh-normals.ts',
   'figure/skin-bones.ts',
+  'figure/skin.ts',
   'rig/hand-shapes.ts',
+  'rig/kinematics.ts',
   'rig/limb-frames.ts',
+  'rig/shoulder.ts',
   'rig/skeleton.ts',
 ];
 

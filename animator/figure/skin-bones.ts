@@ -1,5 +1,5 @@
-// The bones that carry skin: the rig's own, and helpers that spread an arm's twist along its length.
-import { Quaternion, Vector3 } from 'three';
+// The bones that carry skin: the rig's own, and helpers that spread a limb's twist along its length.
+import { Euler, Quaternion, Vector3 } from 'three';
 import { radians } from '../rig/maths';
 import { shoulderRotation, swingTowards } from '../rig/shoulder';
 import { BONE, BONES, MIRROR, SIDES, type BoneName, type LimbBone } from '../rig/skeleton';
@@ -10,6 +10,7 @@ const HELPERS = {
   armMid: 'arm',
   forearmMid: 'forearm',
   forearmEnd: 'forearm',
+  thighRoot: 'thigh',
 } satisfies Record<string, LimbBone>;
 export type HelperBone = keyof typeof HELPERS;
 
@@ -23,11 +24,15 @@ export const SKIN_BONES: readonly { name: string; follows: number }[] = [
 export const SKIN_BONE: Record<string, number> = Object.fromEntries(SKIN_BONES.map(({ name }, i) => [name, i]));
 
 /** The shares of the upper arm's twist that the flesh takes at the shoulder and half way down. */
-const ROOT_TWIST = 0.3;
-const MID_TWIST = 0.7;
+const ROOT_TWIST = 0.15;
+const MID_TWIST = 0.58;
+/** The share of the thigh's twist that the flesh takes at the hip. */
+const HIP_TWIST = 0.35;
 
 const PARENT = BONES.map(({ parent }) => (parent ? BONE[parent] : 0));
-const TO_BIND = new Quaternion().setFromAxisAngle(new Vector3(0, 0, 1), radians(BONES[BONE.armL].spread));
+const UP = new Vector3(0, 1, 0);
+const aboutZ = (angle: number) => new Quaternion().setFromAxisAngle(new Vector3(0, 0, 1), radians(angle));
+const TO_BIND = aboutZ(BONES[BONE.armL].spread);
 const FROM_BIND = TO_BIND.clone().invert();
 const ALONG_ARM = new Vector3(0, -1, 0).applyQuaternion(TO_BIND);
 
@@ -50,6 +55,13 @@ const armWith = (part: 'arm' | 'hand', name: BoneName) => ARMS.find((arm) => arm
 const AS_UPPER_ARM = BONES.map(({ name }) => armWith('arm', name));
 const AS_HAND = BONES.map(({ name }) => armWith('hand', name));
 
+const AS_THIGH = BONES.map(({ name, spread }) =>
+  name.startsWith('thigh')
+    ? { root: SKIN_BONE[name.replace('thigh', 'thighRoot')], toBind: aboutZ(spread) }
+    : undefined,
+);
+
+const euler = new Euler();
 const rotations = SKIN_BONES.map(() => new Quaternion());
 const relative = new Quaternion();
 const resting = new Quaternion();
@@ -100,14 +112,24 @@ function spreadPronation({ mirror, forearm, forearmMid, forearmEnd, hand }: Arm)
   agree(hand, forearmEnd);
 }
 
+function spreadHipTwist(thigh: number, root: number, toBind: Quaternion) {
+  const twist = euler.setFromQuaternion(rotationOn(BONE.pelvis, thigh, 1).multiply(toBind), 'XZY').y;
+  step.setFromAxisAngle(direction.copy(UP).applyQuaternion(toBind), (HIP_TWIST - 1) * twist);
+  rotations[root].multiplyQuaternions(rotations[thigh], step);
+  agree(root, BONE.pelvis);
+  agree(thigh, root);
+}
+
 /** Each skin bone's rotation from the bind pose. The next call reuses the result. */
 export function skinRotations(bones: Float64Array): readonly Quaternion[] {
   for (let bone = 0; bone < BONES.length; bone++) {
     rotations[bone].fromArray(bones, bone * BONE_STRIDE);
     const upperArm = AS_UPPER_ARM[bone];
     const hand = AS_HAND[bone];
+    const thigh = AS_THIGH[bone];
     if (upperArm) spreadShoulderTwist(upperArm);
     else if (hand) spreadPronation(hand);
+    else if (thigh) spreadHipTwist(bone, thigh.root, thigh.toBind);
     else agree(bone, PARENT[bone]);
   }
   return rotations;

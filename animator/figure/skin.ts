@@ -40,9 +40,14 @@ function placeSkinBones(bones: Float64Array) {
   }
 }
 
+export type Skinned = Pick<
+  Figure,
+  'position' | 'normal' | 'core' | `weight${'' | 'Start' | 'Bone'}` | `morph${'Start' | 'Drive' | 'Offset'}`
+>;
+
 /** Poses the listed vertices, writing vertex v at 3v of `position` and, if it is given, `normal`. */
 export function skin(
-  figure: Figure,
+  figure: Skinned,
   stance: Stance,
   vertices: ArrayLike<number>,
   position: Float32Array,

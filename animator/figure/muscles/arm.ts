@@ -3,17 +3,17 @@ import { back, cuff, front, onArm, type Sheet } from './sheet';
 // prettier-ignore
 export const ARM_SHEETS: Sheet[] = [
   // The deltoid's three heads meet half way down the arm.
-  { muscle: 'front-shoulder', bulge: 0.62, taper: [0.4, 1, 0.8], lean: [1.2, 1, 0.5], fibres: [
-    [front(11.2, 146.7), front(17, 141.8), onArm(8.5, 6), onArm(13.5, 60)],
+  { muscle: 'front-shoulder', bulge: 0.85, taper: [0.6, 1, 0.8], lean: [1.2, 1, 0.5], fibres: [
+    [front(11.2, 146.7), front(17, 142.9), onArm(8.5, 6), onArm(13.5, 60)],
     [front(15.6, 147.6), onArm(1.5, 38), onArm(8, 50), onArm(14, 76)]] },
-  { muscle: 'side-shoulder', bulge: 0.55, taper: [0.3, 1, 0.9], lean: [0.7, 1, 0.7], flesh: [0.02, 0.98], fibres: [
+  { muscle: 'side-shoulder', bulge: 0.65, taper: [0.3, 1, 0.9], lean: [0.7, 1, 0.7], flesh: [0.02, 0.98], fibres: [
     [onArm(-3, 70), onArm(2.5, 54), onArm(9, 65), onArm(15, 85)],
     [onArm(-3, 112), onArm(2.5, 122), onArm(9, 113), onArm(15, 96)]] },
-  { muscle: 'rear-shoulder', bulge: 0.62, taper: [0.4, 1, 0.8], lean: [0.5, 1, 1.2], flesh: [0.03, 1], fibres: [
+  { muscle: 'rear-shoulder', bulge: 0.85, taper: [0.6, 1, 0.8], lean: [0.5, 1, 1.2], flesh: [0.03, 1], fibres: [
     [back(16.4, 146.2), onArm(2, 138), onArm(8, 128), onArm(14, 105)],
     [back(11.2, 143), back(17, 140.8), onArm(8, 172), onArm(13, 122)]] },
   // Biceps, and brachialis beside it.
-  { muscle: 'biceps', bulge: 1.2, taper: [0.5, 1, 0.6], flesh: [0, 0.9], fibres: [
+  { muscle: 'biceps', bulge: 1.2, taper: [0.5, 1, 0.4], flesh: [0, 0.9], fibres: [
     [onArm(10, -4), onArm(19, 40), onArm(29.5, 2)],
     [onArm(8.5, -55), onArm(19, -64), onArm(29.5, -22)]] },
   { muscle: 'biceps', bulge: 0.45, fibres: [
@@ -33,19 +33,19 @@ export const ARM_SHEETS: Sheet[] = [
   { muscle: null, bulge: 0, fibres: [[onArm(30, 150), onArm(30.5, 200), onArm(29.5, 262)]] },
   { muscle: null, bulge: 0, fibres: [[onArm(31, 190), onArm(34, 198)]] },
   // Brachioradialis, the wrist's flexors and then its extensors.
-  { muscle: 'forearms', bulge: 0.8, taper: [0.8, 1, 0.2], flesh: [0, 0.8], fibres: [
+  { muscle: 'forearms', bulge: 0.8, taper: [0.8, 1, 0], flesh: [0, 0.8], fibres: [
     [onArm(24, 82), onArm(33, 18), onArm(52, 62)],
     [onArm(25.5, 106), onArm(34, 78), onArm(52, 86)]] },
-  { muscle: 'forearms', bulge: 0.5, taper: [1, 1, 0.2], flesh: [0, 0.76], fibres: [
+  { muscle: 'forearms', bulge: 0.6, taper: [1, 1, 0], flesh: [0, 0.76], fibres: [
     [onArm(31.5, -34), onArm(39, 4), onArm(52, 32)],
     [onArm(30.5, -64), onArm(40, -38), onArm(52, -12)]] },
-  { muscle: 'forearms', bulge: 0.5, taper: [1, 1, 0.2], flesh: [0, 0.82], fibres: [
+  { muscle: 'forearms', bulge: 0.6, taper: [1, 1, 0], flesh: [0, 0.82], fibres: [
     [onArm(31.5, -82), onArm(40, -56), onArm(52, -34)],
     [onArm(33, -140), onArm(41, -140), onArm(52, -120)]] },
-  { muscle: 'forearms', bulge: 0.5, taper: [1, 1, 0.3], flesh: [0, 0.78], fibres: [
+  { muscle: 'forearms', bulge: 0.6, taper: [1, 1, 0], flesh: [0, 0.78], fibres: [
     [onArm(28.5, 112), onArm(37, 96), onArm(52, 104)],
     [onArm(30, 130), onArm(39, 132), onArm(52, 150)]] },
-  { muscle: 'forearms', bulge: 0.42, taper: [1, 1, 0.3], flesh: [0, 0.78], fibres: [
+  { muscle: 'forearms', bulge: 0.42, taper: [1, 1, 0], flesh: [0, 0.78], fibres: [
     [onArm(32, 144), onArm(41, 152), onArm(52, 170)],
     [onArm(33.5, 178), onArm(42, 198), onArm(52, 215)]] },
   cuff(onArm, 54, 56),

@@ -11,7 +11,7 @@ const serratusFinger = (...fibres: Sheet['fibres']): Sheet => ({
 // prettier-ignore
 export const TRUNK_SHEETS: Sheet[] = [
   // Sternocleidomastoid, the scalenes behind it, and the throat.
-  { muscle: 'neck', bulge: 0.6, flesh: [0, 0.92], fibres: [
+  { muscle: 'neck', bulge: 0.6, taper: [0.15, 1, 0.7], flesh: [0.06, 0.92], fibres: [
     [onNeck(163, 92), onNeck(155.5, 44), front(1.5, 148.6)],
     [onNeck(163, 120), onNeck(155.5, 74), front(4.4, 149.2)]] },
   { muscle: 'neck', bulge: 0.12, fibres: [
@@ -24,11 +24,11 @@ export const TRUNK_SHEETS: Sheet[] = [
   { muscle: null, bulge: 0, fibres: [[front(0.5, 147.2), front(7, 147.8), front(12, 148.3), top(16, -1)]] },
   { muscle: null, bulge: 0, fibres: [[top(16.4, -2), back(15.5, 147), back(12, 144.8), back(8.8, 142.6)]] },
   // Pectoralis major fans from the collarbone and breastbone to the arm.
-  { muscle: ['upper-chest', 'middle-chest', 'lower-chest'], bulge: 1.75, flat: true, taper: [0.8, 1, 0.25], lean: [0.3, 0.9, 1.1], fibres: [
-    [front(9, 146.3), front(15, 141.2), front(22.5, 138.2)],
-    [front(2.5, 145.7), front(13, 140.8), front(22.5, 138)],
-    [front(1, 141.6), front(12.5, 138.8), front(22.3, 137.8)],
-    [front(1, 137.8), front(12.3, 136.2), front(22, 137.6)],
+  { muscle: ['upper-chest', 'middle-chest', 'lower-chest'], bulge: 1.75, flat: true, taper: [0.7, 1, 0.35], lean: [0.4, 0.9, 0.95], fibres: [
+    [front(9, 146.3), front(15.4, 142.2), front(22.5, 138.2)],
+    [front(2.5, 145.7), front(13, 141.6), front(22.5, 138)],
+    [front(1, 140.8), front(12.5, 139.4), front(22.3, 137.8)],
+    [front(1, 137.4), front(12.3, 136.2), front(22, 137.6)],
     [front(1, 134.2), front(12.3, 133.6), front(21.5, 137.4)],
     [front(1.1, 131.4), front(12, 131.2), front(21, 137.2)],
     [front(3, 129.6), front(11.6, 129.2), front(20.3, 136.8)]] },

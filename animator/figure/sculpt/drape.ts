@@ -73,5 +73,7 @@ export function locate({ rows }: Drape, point: Vector3) {
   sideways.addScaledVector(lengthways, -skew);
   const rowsOff = offset.dot(sideways) / (sideways.lengthSq() + 1e-4);
   const stepsOff = offset.dot(lengthways) / (lengthways.lengthSq() + 1e-6) - (row % lastRow ? rowsOff * skew : 0);
-  return { distance: Math.sqrt(nearest), across: (row + rowsOff) / lastRow, along: (step + stepsOff) / lastStep };
+  // Measured to the fibre itself rather than to its nearest sample, so that borders are not scalloped.
+  if (step % lastStep) offset.projectOnPlane(lengthways);
+  return { distance: offset.length(), across: (row + rowsOff) / lastRow, along: (step + stepsOff) / lastStep };
 }

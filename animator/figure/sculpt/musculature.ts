@@ -2,40 +2,50 @@
 import { Box3, Vector3 } from 'three';
 import { clamp, mix, smoothstep, type Vec3 } from '../../rig/maths';
 import { MUSCLES_PER_VERTEX } from '../figure';
+import { LEG_SHEETS } from '../muscles/leg';
 import type { Sheet } from '../muscles/sheet';
 import { MUSCLE_IDS, SHEETS } from '../muscles/sheets';
 import { head } from '../shape/head';
+import { aboveHem, belowWaist, WAISTBAND } from '../shape/shorts';
 import { neck } from '../shape/trunk';
 import { drape, locate, type Drape } from './drape';
-import { blur, fieldOf, meanAround, softenLabels, vectorAt, type Surface } from './surface';
+import { blur, fieldOf, meanAround, softenLabels, vectorAt, type Labels, type Surface } from './surface';
 
 const BARE = -1;
 /** Skin further than this from every sheet is bare. */
-const REACH = 4;
+const REACH = 3.5;
 
-function nearestSheets(surface: Surface, points: Vector3[], drapes: Drape[]) {
-  const sheets = new Int16Array(surface.count).fill(BARE);
-  const nearest = fieldOf(surface, (vertex) => {
+/** Two sheets share a vertex when their distances from it differ by less than this. */
+const TIE = 0.7;
+
+function nearestSheets(surface: Surface, points: Vector3[], drapes: Drape[]): Labels {
+  const label = new Int16Array(surface.count * 2).fill(BARE);
+  const distances = new Float32Array(surface.count * 2).fill(REACH);
+  const belowHead = surface.vertices.filter((vertex) => {
     const p = vectorAt(surface.position, vertex);
-    return p[1] > 164 || (p[1] > 154 && head(p) < neck(p)) ? 0 : REACH;
+    return p[1] < 154 || (p[1] < 164 && neck(p) < head(p));
   });
   drapes.forEach((draped, sheet) => {
     const bounds = new Box3().setFromPoints(draped.rows.flat()).expandByScalar(REACH);
-    for (let vertex = 0; vertex < surface.count; vertex++) {
+    for (const vertex of belowHead) {
       if (!bounds.containsPoint(points[vertex])) continue;
       const { distance } = locate(draped, points[vertex]);
-      if (distance >= nearest[vertex]) continue;
-      nearest[vertex] = distance;
-      sheets[vertex] = SHEETS[sheet].bulge ? sheet : BARE;
+      const first = vertex * 2;
+      if (distance >= distances[first + 1]) continue;
+      distances[first + 1] = distances[first];
+      label[first + 1] = label[first];
+      const place = distance < distances[first] ? first : first + 1;
+      distances[place] = distance;
+      label[place] = SHEETS[sheet].bulge ? sheet : BARE;
     }
   });
-  return sheets;
+  return { label, share: distances.map((own, at) => smoothstep(-TIE, TIE, distances[at ^ 1] - own)) };
 }
 
 /** Inflates each sheet like a membrane pinned at its border, to a height of 1. */
 function inflate(surface: Surface, sheetOf: Float32Array, inside: Float32Array) {
   const covered = surface.vertices.filter((vertex) => sheetOf[vertex] !== BARE);
-  const free = inside.map((depth) => clamp(depth / 0.3));
+  const free = inside.map((depth) => clamp(depth / 0.26));
   const lift = new Float32Array(surface.count);
   for (let round = 0; round < 110; round++) {
     for (let i = 0; i < covered.length; i++) {
@@ -46,6 +56,13 @@ function inflate(surface: Surface, sheetOf: Float32Array, inside: Float32Array) 
   const peak = new Float32Array(SHEETS.length);
   for (const vertex of covered) peak[sheetOf[vertex]] = Math.max(peak[sheetOf[vertex]], lift[vertex]);
   return lift.map((height, vertex) => (height > 0 ? height / peak[sheetOf[vertex]] : 0));
+}
+
+/** Colour stops at the waistband and the centre seam, so that the shorts still read as shorts. */
+function canLight(sheet: Sheet, point: Vec3) {
+  const underShorts = belowWaist(point) > WAISTBAND / 2;
+  if (LEG_SHEETS.includes(sheet)) return underShorts && point[0] > 1.2;
+  return !underShorts || aboveHem(point) < 0;
 }
 
 function muscleAt({ muscle }: Sheet, across: number) {
@@ -65,7 +82,7 @@ const profileAt = (profile: Vec3, share: number) =>
 
 function heightAt({ bulge, flat, taper = EVEN, lean = EVEN }: Sheet, dome: number, across: number, along: number) {
   const rounded = flat ? Math.tanh(2.2 * dome ** 0.9) : dome ** 0.8;
-  return bulge * rounded * profileAt(taper, along) * profileAt(lean, across);
+  return bulge * mix(rounded, Math.tanh(7 * dome), 0.1) * profileAt(taper, along) * profileAt(lean, across);
 }
 
 export function musculature(surface: Surface) {
@@ -84,7 +101,7 @@ export function musculature(surface: Surface) {
     if (id === BARE) return;
     const sheet = SHEETS[id];
     const place = locate(drapes[id], points[vertex]);
-    muscle[vertex] = muscleAt(sheet, place.across);
+    if (canLight(sheet, points[vertex].toArray())) muscle[vertex] = muscleAt(sheet, place.across);
     across[vertex] = clamp(place.across, -1, 2) * drapes[id].width;
     along[vertex] = place.along * drapes[id].length;
     flesh[vertex] = fleshAt(sheet, place.along) * smoothstep(0.1, 0.7, points[vertex].x);
@@ -93,12 +110,12 @@ export function musculature(surface: Surface) {
 
   return {
     /** Centimetres by which the skin stands proud of the smooth body. */
-    height: blur(surface, height, 4),
+    height: blur(surface, height, 3),
     across: blur(surface, across, 2),
     along: blur(surface, along, 2),
     flesh: blur(surface, flesh, 4),
     /** 0 on the border between two sheets, and 1 well inside one. */
     inside,
-    near: softenLabels(surface, muscle, 24, MUSCLES_PER_VERTEX),
+    near: softenLabels(surface, { label: muscle, share: fieldOf(surface, () => 1) }, 24, MUSCLES_PER_VERTEX),
   };
 }

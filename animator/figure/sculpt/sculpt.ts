@@ -3,12 +3,14 @@ import { MeshoptSimplifier } from 'meshoptimizer';
 import { clamp, mix, smoothstep, type Vec3 } from '../../rig/maths';
 import { MUSCLES_PER_VERTEX, type Detail, type Figure } from '../figure';
 import { body } from '../shape/body';
+import { JOINT_CORRECTIVES } from '../shape/correctives';
 import { faceTint, hairDepth } from '../shape/head';
 import { aboveHem, belowWaist, insideShorts } from '../shape/shorts';
 import { assemble, type Half } from './assemble';
 import { dress } from './cloth';
 import { unmagnified } from './magnify';
 import { musculature } from './musculature';
+import { resculpt } from './resculpt';
 import { axesOf, blur, fieldOf, interleave, normalsOf, surfaceOf, vectorAt, type Surface } from './surface';
 import { meshHalf } from './surface-nets';
 import { skinWeights } from './weights';
@@ -21,9 +23,9 @@ const TRIANGLES: Record<Detail, number> = { clip: 80_000, fine: 220_000 };
 /** How much light reaches the skin between bellies: less, the further it lies below its surroundings. */
 function creaseShade(surface: Surface, height: Float32Array) {
   const nearby = blur(surface, height, 10);
-  const around = blur(surface, nearby, 60);
+  const around = blur(surface, nearby, 90);
   return fieldOf(surface, (v) => {
-    const sunk = 3.2 * Math.max(nearby[v] - height[v], 0) + 1.5 * (around[v] - height[v]);
+    const sunk = 2.8 * Math.max(nearby[v] - height[v], 0) + 1.6 * (around[v] - height[v]);
     return sunk > 0 ? mix(0.3, 1, Math.exp(-1.5 * sunk)) : 1 - 0.3 * Math.tanh(1.5 * sunk);
   });
 }
@@ -39,8 +41,10 @@ function sculptHalf(surface: Surface): Half {
   const shade = creaseShade(surface, height);
   const light = fieldOf(surface, (v) => tint[v] * mix(shade[v], 1, clothed[v]));
   const hair = sampled((point) => (point[1] > COLLAR_HEIGHT ? clamp(hairDepth(point), -2, 2) : -2));
+  const weights = skinWeights(surface, smoothNormal);
   return {
-    ...skinWeights(surface, smoothNormal),
+    ...weights,
+    correctives: JOINT_CORRECTIVES.flatMap((joint) => resculpt({ ...surface, position }, weights, joint)),
     position,
     smoothNormal,
     near,

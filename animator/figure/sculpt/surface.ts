@@ -5,6 +5,7 @@ import { meshNormals, normalise } from '../mesh-normals';
 export interface Surface {
   count: number;
   position: Float32Array;
+  quads: Uint32Array;
   triangles: Uint32Array;
   /** Vertex v's neighbours are entries `neighbourStart[v]` up to `neighbourStart[v + 1]`. */
   neighbourStart: Uint32Array;
@@ -30,10 +31,39 @@ export function surfaceOf({ position, quads }: { position: Float32Array; quads: 
   return {
     count,
     position,
+    quads,
     triangles,
     vertices,
     neighbourStart: startsOf(rings),
     neighbours: Uint32Array.from(rings.flat()),
+  };
+}
+
+/** The values of the listed vertices, `size` to a vertex. */
+export function gather(values: ArrayLike<number>, size: number, vertices: readonly number[]): Float32Array {
+  const gathered = new Float32Array(vertices.length * size);
+  vertices.forEach((vertex, slot) => {
+    for (let part = 0; part < size; part++) gathered[slot * size + part] = values[vertex * size + part];
+  });
+  return gathered;
+}
+
+/** Cuts out the quads whose corners are all wanted. `sources` maps the patch's vertices back, and `slots` forth. */
+export function patchOf(surface: Surface, wanted: (vertex: number) => boolean) {
+  const sources: number[] = [];
+  const slots = new Int32Array(surface.count).fill(-1);
+  const quads: number[] = [];
+  for (let at = 0; at < surface.quads.length; at += 4) {
+    if (!wanted(surface.quads[at]) || !surface.quads.subarray(at + 1, at + 4).every(wanted)) continue;
+    for (const vertex of surface.quads.subarray(at, at + 4)) {
+      if (slots[vertex] < 0) slots[vertex] = sources.push(vertex) - 1;
+      quads.push(slots[vertex]);
+    }
+  }
+  return {
+    patch: surfaceOf({ position: gather(surface.position, 3, sources), quads: new Uint32Array(quads) }),
+    sources,
+    slots,
   };
 }
 
@@ -116,16 +146,26 @@ export function normalsOf(surface: Surface, position: Float32Array, blurRounds: 
   return normalise(blurVectors(surface, normals, blurRounds));
 }
 
-/** Blurs each label's patch. Gives every vertex its `kept` strongest labels, strongest first, and their shares. */
-export function softenLabels(surface: Surface, labels: Int16Array, rounds: number, kept: number) {
+/** The same number of labels for every vertex, strongest first, and their shares of it. */
+export interface Labels {
+  label: Int16Array;
+  share: Float32Array;
+}
+
+/** Blurs each label's patch, and keeps the `kept` strongest at each vertex. */
+export function softenLabels(surface: Surface, rough: Labels, rounds: number, kept: number): Labels {
+  const vertexOf = (entry: number) => Math.floor(entry / (rough.label.length / surface.count));
   const patches = new Map<number, number[]>();
-  labels.forEach((id, vertex) => patches.get(id)?.push(vertex) ?? patches.set(id, [vertex]));
+  rough.label.forEach((id, entry) => {
+    if (!patches.has(id)) patches.set(id, []);
+    if (rough.share[entry] > 0) patches.get(id)?.push(entry);
+  });
   const label = new Int16Array(surface.count * kept).fill(-1);
   const share = new Float32Array(surface.count * kept);
-  for (const [id, patch] of patches) {
+  for (const [id, entries] of patches) {
     const sharp = new Float32Array(surface.count);
-    for (const vertex of patch) sharp[vertex] = 1;
-    const area = grow(surface, patch, Math.ceil(2.5 * Math.sqrt(rounds)));
+    for (const entry of entries) sharp[vertexOf(entry)] += rough.share[entry];
+    const area = grow(surface, [...new Set(entries.map(vertexOf))], Math.ceil(2.5 * Math.sqrt(rounds)));
     const soft = blur(surface, sharp, rounds, area);
     for (const vertex of area) {
       const first = vertex * kept;

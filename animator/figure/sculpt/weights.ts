@@ -5,6 +5,7 @@ import { handShares } from '../shape/hand';
 import { chain, type Shares } from '../shape/shares';
 import { SKIN_BONE, SKIN_BONES } from '../skin-bones';
 import { blur, blurVectors, vectorAt, type Surface } from './surface';
+import type { SkinWeights } from './weight-lists';
 
 function armShare(p: Vec3) {
   if (p[0] > 36) return p[1] > 72 ? 1 : 0;
@@ -16,7 +17,8 @@ function armShare(p: Vec3) {
 
 function legShare(p: Vec3) {
   const [out, down, forward] = LEG.toLocal(p);
-  return smoothstep(-9, 9, down + 0.3 * out + 0.15 * Math.min(forward, 0));
+  const clearOfCrotch = smoothstep(-3, 8, p[0] + 1.5 * Math.max(0, 85 - p[1]) + 0.5 * Math.max(0, -forward));
+  return clearOfCrotch * smoothstep(-7.5, 9, down + 0.3 * Math.min(out, 2) + 0.12 * Math.min(forward, 0));
 }
 
 function armShares(p: Vec3, share: number): Shares {
@@ -25,8 +27,8 @@ function armShares(p: Vec3, share: number): Shares {
   const elbow = mix(4.5, 2, smoothstep(-2, 2, forward));
   const inHand = smoothstep(54.3, 58.7, down);
   const shares = chain(share * (1 - inHand), [
-    ['armRoot', smoothstep(0, 14, down)],
-    ['armMid', smoothstep(10, 26, down)],
+    ['armRoot', smoothstep(1, 17, down)],
+    ['armMid', smoothstep(11, 27, down)],
     ['arm', smoothstep(-elbow, elbow, down - 30)],
     ['forearm', smoothstep(30, 45, down)],
     ['forearmMid', smoothstep(40, 56, down)],
@@ -41,7 +43,8 @@ function legShares(p: Vec3, share: number): Shares {
   const ownSide = smoothstep(-4, 4, p[0] + Math.max(0, 84 - p[1]));
   const knee = mix(2.5, 7, smoothstep(-4, 2, forward));
   return chain(share, [
-    ['thighR', ownSide],
+    ['thighRootR', ownSide],
+    ['thighRoot', smoothstep(2, 30, down)],
     ['thigh', smoothstep(-knee, knee, down - 43)],
     ['shin', smoothstep(82.5, 89, down + 0.2 * Math.max(forward, 0))],
     ['foot', smoothstep(11.5, 14.5, forward)],
@@ -104,7 +107,7 @@ function extremity(p: Vec3) {
       : 0;
 }
 
-export function skinWeights(surface: Surface, normal: Float32Array) {
+export function skinWeights(surface: Surface, normal: Float32Array): SkinWeights {
   const fields = SKIN_BONES.map(() => new Float32Array(surface.count));
   const core = new Float32Array(surface.count * 3);
   for (const vertex of surface.vertices) {
@@ -118,7 +121,6 @@ export function skinWeights(surface: Surface, normal: Float32Array) {
     return x < 32 && y > 72 && y < 154;
   });
   return {
-    /** One field for each of `SKIN_BONES`. */
     weights: fields.map((field) =>
       girdles.some((vertex) => field[vertex] > 0) ? blur(surface, field, 50, girdles) : field,
     ),

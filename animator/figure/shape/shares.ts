@@ -3,7 +3,7 @@ import type { LimbBone, TrunkBone } from '../../rig/skeleton';
 import type { HelperBone } from '../skin-bones';
 
 /** A bone that can carry skin of the left half. Limb bones are the left ones, but for the far thigh at the crotch. */
-export type Carrier = TrunkBone | LimbBone | HelperBone | `${Digit}${1 | 2 | 3}` | 'thighR';
+export type Carrier = TrunkBone | LimbBone | HelperBone | `${Digit}${1 | 2 | 3}` | 'thighRootR';
 
 /** The bones that carry a point of skin, each with its share. */
 export type Shares = [bone: Carrier, share: number][];

@@ -4,8 +4,8 @@ import { blend, centred, cone, ellipsoid, loft } from './solids';
 
 const torso = loft(
   centred([
-    [83.5, 3, 4, 4],
-    [87, 9, 6.8, 8.2],
+    [84.6, 3, 4, 4],
+    [87.6, 9, 6.8, 8.2],
     [92, 13.8, 7.9, 10.4],
     [98, 14.6, 8.4, 9.9],
     [104, 13.7, 8.8, 7.9],
@@ -28,13 +28,13 @@ export const neck = (p: Vec3) => cone(p, [0, 147, -2.2], [0, 164, -0.7], 6.3, 5.
 
 function hips(p: Vec3) {
   const buttock = ellipsoid(p, [7, 92.4, -4.6], [7.8, 9, 7]);
-  const pouch = ellipsoid(p, [0, 89.5, 3.4], [6, 6.4, 5]);
+  const pouch = ellipsoid(p, [0, 90, 3.6], [6, 6.4, 5]);
   return blend(blend(torso(p), buttock, 2.6), pouch, 2);
 }
 
 function shoulderGirdle(p: Vec3) {
   const trapezius = cone(p, [3, 153.4, -3.6], [16.5, 146, -2.2], 3.5, 3.3);
-  const shoulderBlade = ellipsoid(p, [11.4, 140, -4.8], [7.4, 8, 4.8]);
+  const shoulderBlade = ellipsoid(p, [12, 140.4, -4.6], [8, 8, 4.8]);
   const collarbone = Math.min(
     cone(p, [2.4, 146.9, 4.1], [8.5, 147.7, 2.9], 1.05, 0.9),
     cone(p, [8.5, 147.7, 2.9], [15.5, 148.2, -0.4], 0.9, 0.9),

@@ -33,13 +33,13 @@ export const FLESH_FRAGMENT_GLSL = /* glsl */ `
 
   const vec3 KEY = normalize(vec3(-.52, .66, .54));
   const vec3 GLINT = normalize(KEY + vec3(0., 0., 1.));
-  const vec3 FILL = normalize(vec3(.8, -.05, .55));
+  const vec3 FILL = normalize(vec3(.75, -.3, .55));
   const vec3 TENDON = vec3(.67, .665, .66);
-  const vec3 MUSCLE = vec3(.52, .515, .52);
+  const vec3 MUSCLE = vec3(.53, .525, .53);
   const vec3 CLOTH = vec3(.085, .098, .125);
   const vec3 HAIR = vec3(.11, .11, .12);
   const vec3 PRIMARY = vec3(.68, .024, .018);
-  const vec3 SECONDARY = vec3(.9, .33, .14);
+  const vec3 SECONDARY = vec3(.92, .32, .1);
 
   float past(float depth, float pixel) {
     return clamp(depth / pixel + .5, 0., 1.);
@@ -48,9 +48,10 @@ export const FLESH_FRAGMENT_GLSL = /* glsl */ `
   void main() {
     float pixel = fwidth(vCover.x) + .02;
     float clothed = past(min(vCover.x, vCover.y), pixel);
-    float trim = 1. - past(min(vCover.x - float(${WAISTBAND}), vCover.y - float(${HEM})), pixel);
+    float waistband = clothed * past(float(${WAISTBAND}) - vCover.x, pixel);
+    float trim = max(waistband, past(float(${HEM}) - vCover.y, pixel));
     float hair = past(vCover.z, .2);
-    float lit = smoothstep(.36, .6, vLit.x);
+    float lit = smoothstep(.36, .6, vLit.x) * (1. - waistband);
     float matt = max(clothed, hair);
 
     vec2 fibre = (texture2D(fibres, vGrain.xy).rg - .5) * vGrain.z * mix(1. + .4 * lit, .7 * lit, clothed);
@@ -61,15 +62,15 @@ export const FLESH_FRAGMENT_GLSL = /* glsl */ `
     vec3 colour = mix(mix(TENDON, MUSCLE, vTone.x), HAIR, hair);
     colour = mix(colour, CLOTH * (1. + .7 * trim), clothed);
     vec3 glow = mix(SECONDARY, PRIMARY, smoothstep(.38, .62, vLit.y / (vLit.x + .001))) * (.78 + .27 * effort);
-    colour = mix(colour, glow * (1. - clothed * (.14 + .24 * trim)), lit) * (1. + .42 * fibre.x);
+    colour = mix(colour, glow * (1. - clothed * (.2 + .3 * trim)), lit) * (1. + .5 * fibre.x);
 
-    float key = max(dot(facing, KEY) * .78 + .22, 0.);
+    float key = dot(facing, KEY) * .5 + .5;
     float edge = 1. - clamp(facing.z, 0., 1.);
-    float light = 1.12 * key * key + .2 * max(dot(facing, FILL), 0.) + .13 + .1 * lit + .05 * facing.y;
+    float light = key * (1.12 * key * key * key + .16) + .2 * max(dot(facing, FILL), 0.) + .085 + .09 * lit;
     float glint = max(dot(facing, GLINT), 0.);
-    glint /= 26. - 25. * glint;
+    glint /= 22. - 21. * glint;
     float rim = edge * edge * edge * max(facing.x * .85 + facing.y * .4, 0.);
-    colour = colour * light * (1. - .45 * edge * edge) + (.15 - .125 * matt) * glint * glint * (1. - lit * vec3(0., .45, .55)) + .2 * rim;
+    colour = colour * light * (1. - .55 * edge * edge) + (.2 - .175 * matt) * glint * glint * (1. - lit * vec3(0., .45, .55)) + .2 * rim;
     gl_FragColor = vec4(sqrt(max(colour * vTone.y, 0.)), 1.);
   }
 `;

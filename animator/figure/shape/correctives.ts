@@ -1,0 +1,73 @@
+// Poses in which the skin round a left joint is sculpted again. Places are in the posed figure, which stands upright.
+import { ARM, LEG } from '../../rig/limb-frames';
+import type { Vec3 } from '../../rig/maths';
+import type { Pose } from '../../rig/pose';
+import type { Drive } from '../drives';
+import { cone, ellipsoid, type Solid } from './solids';
+
+export interface Corrective {
+  drive: Drive;
+  pose: Pose;
+  /** Bunched muscle or bone that the skin must pass round. */
+  filler?: Solid;
+}
+
+export interface JointCorrectives {
+  /** The patch of skin, in the bind pose. */
+  centre: Vec3;
+  radius: number;
+  /** Rounds of smoothing that ease out its folds. */
+  easing: number;
+  /** Each builds on those before it. */
+  correctives: Corrective[];
+}
+
+export const JOINT_CORRECTIVES: JointCorrectives[] = [
+  {
+    centre: [21, 143, -1.5],
+    radius: 20,
+    easing: 160,
+    correctives: [
+      { drive: 'armDown', pose: { armRaise: 10 } },
+      {
+        drive: 'armForward',
+        pose: { armRaise: 88, armPlane: 100 },
+        filler: (p) => ellipsoid(p, [18.8, 146.8, 4.5], [5.7, 5.2, 9]),
+      },
+      {
+        drive: 'armUp',
+        pose: { armRaise: 168, armPlane: 40 },
+        filler: (p) => ellipsoid(p, [17, 156, -0.6], [6.2, 9.5, 7]),
+      },
+    ],
+  },
+  {
+    centre: ARM.toBind([0, 30, 0]),
+    radius: 13,
+    easing: 32,
+    correctives: [
+      { drive: 'elbowBent', pose: { elbow: 140 }, filler: (p) => ellipsoid(p, [18.5, 114.8, -0.2], [3.9, 4.6, 4.5]) },
+    ],
+  },
+  {
+    centre: [17, 94, 0],
+    radius: 17,
+    easing: 120,
+    correctives: [
+      { drive: 'hipOut', pose: { hipOut: 65, hipTurn: 30 } },
+      {
+        drive: 'hipBent',
+        pose: { hipFlex: 120, hipOut: 14 },
+        filler: (p) => cone(p, [9, 93, -1], [11.5, 99, 9], 8, 7.8),
+      },
+    ],
+  },
+  {
+    centre: LEG.toBind([0, 43, -1]),
+    radius: 18,
+    easing: 72,
+    correctives: [
+      { drive: 'kneeBent', pose: { knee: 145 }, filler: (p) => ellipsoid(p, [8.8, 54.6, -2.2], [5.9, 8.4, 7.3]) },
+    ],
+  },
+];
