@@ -75,7 +75,7 @@ const swivelBar = (name: string, half: number, tip: number) => (): Attachment =>
   },
 });
 
-const ROPE_LEG = 29;
+const ROPE_LEG = 31;
 
 const rope = (): Attachment => ({
   handle: loose('rope'),

@@ -4,7 +4,7 @@ import { placed, type Placement } from '../parts/placement';
 import { cable } from '../parts/rigging';
 import { beam, beams, box, disc, framed, grip, rod, tube, UP } from '../parts/solids';
 import { stackLoaded, weightStack } from '../parts/stack';
-import { carry, movingSurface, pair, slide } from '../parts/tracks';
+import { carry, pair, slide } from '../parts/tracks';
 import { pad } from '../parts/upholstery';
 
 const STACK = 72;
@@ -12,7 +12,7 @@ const RAIL = 56;
 const HEIGHT = 236;
 const BAR_HEIGHT = 226;
 const DIP_HEIGHT = 114;
-const KNEE_ABOVE_PAD = 5.5;
+const KNEE_ABOVE_PAD = 5.6;
 
 /** A kneeling pad that sinks under the figure and so lifts the stack, below pull-up grips and between dip grips. */
 export function assistMachine(options: Placement = {}) {
@@ -63,7 +63,7 @@ export function assistMachine(options: Placement = {}) {
     drawn: (body) => -track.travel(body.joint('shinL')),
   });
   return placed('assist machine', options, built, {
-    kneePad: movingSurface('knee pad', slide([9, 0, 4], UP), UP),
+    knee: spot([9, 0, 6]),
     pullUpHandle: rail('pull-up grips', [20, BAR_HEIGHT, 8], [42, BAR_HEIGHT, 8]),
     dipHandle: rail('dip grips', [30, DIP_HEIGHT, 0], [30, DIP_HEIGHT, 16]),
     barHeight: BAR_HEIGHT,

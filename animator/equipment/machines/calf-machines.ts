@@ -22,7 +22,7 @@ import {
   vec,
 } from '../parts/solids';
 import { stackLoaded, weightStack } from '../parts/stack';
-import { carry, guidedHandle, pair, slide } from '../parts/tracks';
+import { pair, slide } from '../parts/tracks';
 import { pad } from '../parts/upholstery';
 import type { BodyView } from '../prop';
 import { shoulderYoke } from './shoulder-yoke';
@@ -70,14 +70,17 @@ export function standingCalfMachine(options: Placement = {}) {
     cable([0, 12, railZ + 11], stack.outlet),
   ];
   const built = stackLoaded(frame, stack, {
-    pieces: (body) => [
-      ...carry(track, carriage, body.joint('neck1')),
-      cable([0, 12, railZ + 1], track.follow(body.joint('neck1')).point(tow)),
-    ],
+    pieces: (body) => {
+      const carried = track.follow(body.joint('neck1'));
+      return [
+        ...carriage.map(carried.piece),
+        ...yoke.grips(body, carried),
+        cable([0, 12, railZ + 1], carried.point(tow)),
+      ];
+    },
     drawn: (body) => track.travel(body.joint('neck1')),
   });
-  const handle = guidedHandle('shoulder grips', slide(yoke.grip, UP), yoke.gripAxis);
-  return placed('standing calf machine', options, built, { ...step.features, handle });
+  return placed('standing calf machine', options, built, { ...step.features, handle: yoke.handle });
 }
 
 /** Pads on the knees lift a plate-loaded lever that runs forward between the legs. */

@@ -11,7 +11,7 @@ import { rollerArm, rotary } from './rotary';
 /** A roller just above the ankles: on the shins (−1) to straighten the knees, or behind them (1) to bend them. */
 function shinLever(knee: Point, sense: 1 | -1, frame: Piece[], stackZ: number) {
   const below = (down: number, forward: number) => vec(knee).add(vec([0, -down, forward]));
-  const lever = rollerArm(knee, sense < 0 ? below(34, 9.2) : below(35, -8.4));
+  const lever = rollerArm(knee, sense < 0 ? below(34, 9.2) : below(35, -9));
   return rotary({ pivot: knee, driver: (body) => body.joint('footL'), rest: below(43, 1), lever, sense, frame, stackZ })
     .built;
 }

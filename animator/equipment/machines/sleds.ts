@@ -81,7 +81,7 @@ export function hackSquat(options: Placement = {}) {
   const track = slide(top, uphill);
   const yoke = shoulderYoke(at, -22);
   const sled = [
-    ...pad(at(0, 34, -12), front, 38, 96),
+    ...pad(at(0, 38, -12), front, 38, 96),
     ...yoke.pieces,
     ...[0, 58].map((up) => crossBeam(at(0, up, -22), 26, front)),
     ...carriage(at(24, -6, -27), at(24, 64, -27), at(0, 56, -44)),
@@ -96,7 +96,10 @@ export function hackSquat(options: Placement = {}) {
       ...skid([24, 8], [24, deck.z + 26]),
     ),
   ];
-  const moving = (body: BodyView) => carry(track, sled, body.joint('thighL'));
+  const moving = (body: BodyView) => {
+    const carried = track.follow(body.joint('thighL'));
+    return [...sled.map(carried.piece), ...yoke.grips(body, carried)];
+  };
   return placed(
     'hack squat',
     options,

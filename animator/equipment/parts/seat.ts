@@ -26,7 +26,7 @@ export function seatPads(shape: SeatShape) {
   const hip: Vec3 = [0, height + HIP_ABOVE_SEAT, 0];
   const [seatward, seatNormal] = [pitched(tilt), pitched(90 + tilt)];
   const [backward, backNormal] = [pitched(180 - incline), pitched(90 - incline)];
-  const fold = radians(incline - tilt);
+  const fold = radians(incline + tilt);
   const behind = HIP_ABOVE_SEAT * Math.tan(fold / 2);
   const hinge = along(along(hip, seatNormal, -HIP_ABOVE_SEAT), seatward, -behind);
   const gap = 0.4 + 3 * Math.sin(fold) ** 2;
