@@ -7,6 +7,8 @@ import { when } from './when';
 
 /** The most that a joint may be from where its last three frames were taking it. */
 const MOST_JERK_CM = 1.5;
+/** These show the same moments as another clip. */
+const REPEATS = ['form', 'exit'];
 const THIRD_DIFFERENCE = [-1, 3, -3, 1];
 
 function worstJerk(performance: Performance, moments: readonly number[]) {
@@ -31,7 +33,9 @@ function worstJerk(performance: Performance, moments: readonly number[]) {
 }
 
 export function jerkFaults(performance: Performance): string[] {
-  return [...new Set(performance.clips.flatMap(({ moments }) => worstJerk(performance, moments)))];
+  return performance.clips.flatMap(({ name, moments }) =>
+    REPEATS.includes(name) ? [] : worstJerk(performance, moments),
+  );
 }
 
 /** An entry leads into its hold, and every clip but an exit or a flow leads into itself. */

@@ -8,14 +8,17 @@ import { describePose } from '../motion/describe-pose';
 
 const { positionals, values } = parseArgs({ allowPositionals: true, options: { faults: { type: 'boolean' } } });
 const figure = await loadFigure('clip');
-const chosen = ASSETS.filter(hasMotion).filter((asset) => positionals.some((word) => asset === word || asset.split('/').includes(word)));
+const chosen = ASSETS.filter(hasMotion).filter((asset) =>
+  positionals.some((word) => asset === word || asset.split('/').includes(word)),
+);
 for (const asset of chosen) {
   try {
     const performance = perform(await loadMovement(asset), figure);
     const faults = check(performance, { every: 1 });
     console.log(`${asset}: ${faults.length ? `${faults.length} faults` : 'no faults'}`);
     for (const fault of faults) console.log(`  ! ${fault}`);
-    if (!values.faults) for (const { name, body } of performance.keys) console.log(`  "${name}": ${describePose(body)}`);
+    if (!values.faults)
+      for (const { name, body } of performance.keys) console.log(`  "${name}": ${describePose(body)}`);
     if (faults.length) process.exitCode = 1;
   } catch (error) {
     console.error(error instanceof Error ? error.message : error);

@@ -1,4 +1,4 @@
-// Solves any moment between two solved keys. No frame depends on another, so they can be solved in any order.
+// What holds at a moment between two solved keys.
 import { Quaternion, Vector3 } from 'three';
 import { extremityOf, pivotsOf, type BodyPart } from '../rig/body-parts';
 import { LIMB_JOINT, type Angles } from '../rig/joints';
@@ -8,7 +8,6 @@ import { SIDES, type Side } from '../rig/skeleton';
 import { isAimed, isAt, positionOf } from '../solver/aims';
 import type { Constraint } from '../solver/miss';
 import type { PosedBody } from '../solver/posed-body';
-import { solve } from '../solver/solve';
 import { glide } from './glide';
 import { sameSupport, type Placement } from './placements';
 import { plantedAt, sharedPivots, type Scene } from './scene';
@@ -133,7 +132,7 @@ function sharedAims(passage: Passage): Constraint[] {
   });
 }
 
-export function solveMoment(scene: Scene, keys: readonly SolvedKey[], moment: number) {
+export function momentBetween(scene: Scene, keys: readonly SolvedKey[], moment: number) {
   const passage = passageAt(keys, moment);
   const { from, to, progress } = passage;
   const wanted = Float64Array.from(passage.blend((body) => body.angles));
@@ -144,20 +143,28 @@ export function solveMoment(scene: Scene, keys: readonly SolvedKey[], moment: nu
   const kept = keptContacts(passage);
   const isSteady = [from, to].every(
     ({ key, placements }) =>
-      !key.through &&
+      !key.falling &&
       placements.every(({ part, support }) => support?.kind !== 'surface' || kept.some((held) => held.part === part)),
   );
-  const constraints = [
-    ...scene.contacts(kept, from.body),
-    ...plantings(passage, kept),
-    ...steps(passage, kept),
-    ...(from === to ? [] : sharedAims(passage)),
-    ...(isSteady ? [scene.balance(from.placements)] : []),
-    ...scene.solidity(kept),
-  ];
-  const digits = { L: left, R: right };
+  const problem = {
+    samples: scene.samples,
+    digits: { L: left, R: right },
+    wanted,
+    stiffness: BETWEEN_STIFFNESS,
+    even: from.even && to.even,
+    constraints: [
+      ...scene.contacts(kept, from.body),
+      ...plantings(passage, kept),
+      ...(from === to ? [] : sharedAims(passage)),
+      ...scene.solidity(kept),
+    ],
+  };
   return {
-    ...solve({ samples: scene.samples, digits, wanted, stiffness: BETWEEN_STIFFNESS, constraints }),
-    ...passage,
+    from,
+    to,
+    progress,
+    problem,
+    steps: steps(passage, kept),
+    balance: scene.balance(isSteady ? from.placements : []),
   };
 }

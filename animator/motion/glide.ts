@@ -1,14 +1,16 @@
 import type { Key } from './language';
 
-export const DEFAULT_SECONDS = 1.5;
+const DEFAULT_SECONDS = 1.5;
 
-export const secondsOf = (key: Key) => key.seconds ?? DEFAULT_SECONDS;
+type Pace = Pick<Key, 'seconds' | 'through'>;
+
+export const secondsOf = (key: Pace) => key.seconds ?? DEFAULT_SECONDS;
 
 /**
  * A value at `moment` (2.25 is a quarter of the time from key 2 to key 3), from its value at each key. The curve stops
  * at a key unless that is a `through` one, and never overshoots. Indices run on past the ends, for cycles.
  */
-export function glide(keyAt: (index: number) => Key, valueAt: (index: number) => number, moment: number) {
+export function glide(keyAt: (index: number) => Pace, valueAt: (index: number) => number, moment: number) {
   const slopeInto = (index: number) => (valueAt(index) - valueAt(index - 1)) / secondsOf(keyAt(index));
 
   // The smooth spline's equation for one speed, solved a few neighbours deep.

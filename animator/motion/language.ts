@@ -70,6 +70,8 @@ export interface Key extends Posture {
   pause?: number;
   /** The figure passes through without stopping. */
   through?: boolean;
+  /** It passes through off balance, as in the middle of a stride. */
+  falling?: boolean;
   /** How hard the lit muscles work, from 0 to 1. The first key with the most is the thumbnail. */
   effort?: number;
   /** How full the chest (0 to 1) and the belly (−1 to 1) are. */

@@ -1,7 +1,6 @@
 import { isLimbPart } from '../rig/body-parts';
+import { ONE_WAY_JOINTS } from '../rig/symmetry';
 import type { Direction, Goal, Key, Posture } from './language';
-
-const ONE_WAY_WORDS = /^(x|turn|tilt|roll|(lower|upper|neck)(Side|Twist))$/;
 
 const otherSide = <Word extends string>(word: Word) =>
   word.replace(/[LR]$/, (side) => (side === 'L' ? 'R' : 'L')) as Word;
@@ -33,7 +32,7 @@ export function mirrored<Source extends Posture & Pick<Key, 'base'>>(source: Sou
   const { base, pose, place, hands } = source;
   const angle = (word: string, value: number): [string, number] => [
     otherSide(word),
-    ONE_WAY_WORDS.test(word) ? -value : value,
+    ONE_WAY_JOINTS.includes(word) ? -value : value,
   ];
   // A goal for both sides is written for the left one, so only a direction such as 'left' changes in it.
   const bothSides = (goal: Goal) => mirroredGoal(mirroredGoal(goal), flippedVector);
@@ -51,3 +50,13 @@ export function mirrored<Source extends Posture & Pick<Key, 'base'>>(source: Sou
     ...(typeof hands === 'object' && { hands: mapEntries(hands, (side, shape) => [otherSide(side), shape]) }),
   };
 }
+
+/** Compares without regard to the order of words, or to the sign of a zero. */
+const spelling = (posture: Posture) =>
+  JSON.stringify(posture, (_, value: unknown) =>
+    value instanceof Object && !Array.isArray(value)
+      ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => a.localeCompare(b)))
+      : value,
+  );
+
+export const isEven = (posture: Posture) => spelling(posture) === spelling(mirrored(posture));

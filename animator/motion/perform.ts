@@ -5,10 +5,10 @@ import { mix } from '../rig/maths';
 import { SIDES } from '../rig/skeleton';
 import { PosedBody } from '../solver/posed-body';
 import { skinSamplesOf } from '../solver/skin-samples';
-import { solveMoment } from './between';
 import { MotionError, type Key } from './language';
 import type { Movement } from './library';
 import { matUnder } from './mat-under';
+import { pathThrough } from './path';
 import type { LitMuscle, Performance } from './performance';
 import { Scene } from './scene';
 import { scriptOf } from './script';
@@ -52,11 +52,12 @@ function performanceOf(movement: Movement, figure: Figure): Performance {
   const written = solveKeys(scene, scriptOf({ ...motion, keys: withEffort(motion.keys) }));
   const { clips, cues = [] } = timelineOf(motion, timing);
   const keys = timing.kind === 'hold' ? [...written, breathedIn(written[written.length - 1])] : written;
+  const path = pathThrough(scene, keys);
   const keyViews = written.map(({ body }) => bodyView(body.bones));
   const efforts = written.map(({ key }) => key.effort ?? 0);
 
   function solveFrame(moment: number) {
-    const { body, misses, from, to, progress } = solveMoment(scene, keys, moment);
+    const { body, misses, from, to, progress } = path(moment);
     const blend = (value: (key: Key) => number | undefined) => mix(value(from.key) ?? 0, value(to.key) ?? 0, progress);
     const stance = {
       bones: body.bones,

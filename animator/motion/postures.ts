@@ -89,7 +89,17 @@ export const lyingOnFront = (): Posture => ({
 
 /** On the right side, facing +z with the head toward -x on the outstretched right arm. */
 export const lyingOnSide = (): Posture => ({
-  pose: { y: 17, tilt: -86, neckSide: -12, armRaiseR: 160, armPlaneR: 80, armRaiseL: 12, hipFlex: 8, knee: 12, ankle: -15 },
+  pose: {
+    y: 17,
+    tilt: -86,
+    neckSide: -12,
+    armRaiseR: 160,
+    armPlaneR: 80,
+    armRaiseL: 12,
+    hipFlex: 8,
+    knee: 12,
+    ankle: -15,
+  },
   place: {
     hipR: { on: floor, x: 0, z: 0 },
     chest: { on: floor },
@@ -115,14 +125,35 @@ export const sittingOnHeels = ({ x = 10, z = 0 } = {}): Posture => ({
 export function allFours({ x = 10, z = 0, hands = 56, tucked = false } = {}): Posture {
   const { pose, place } = kneeling({ x, z, tucked });
   return {
-    pose: { ...pose, lean: 80, hipFlex: 80, armRaise: 80, armPlane: 88, armTurn: -25, elbow: 4, pronate: 155, wrist: -88 },
+    pose: {
+      ...pose,
+      lean: 80,
+      hipFlex: 80,
+      armRaise: 80,
+      armPlane: 88,
+      armTurn: -25,
+      elbow: 4,
+      pronate: 155,
+      wrist: -88,
+    },
     place: { ...place, thigh: { points: 'down' }, hand: { on: floor, x: 20, z: z + hands, points: 'forward' } },
   };
 }
 
 /** On straight arms, with the palms at z = `hands` and the balls of the feet at z = `feet`. */
 export const plank = ({ hands = 52, feet = -80, handX = 21, footX = 9 } = {}): Posture => ({
-  pose: { y: 44, lean: 72, armRaise: 72, armPlane: 88, armTurn: -25, elbow: 4, pronate: 155, wrist: -88, ankle: 10, toes: 62 },
+  pose: {
+    y: 44,
+    lean: 72,
+    armRaise: 72,
+    armPlane: 88,
+    armTurn: -25,
+    elbow: 4,
+    pronate: 155,
+    wrist: -88,
+    ankle: 10,
+    toes: 62,
+  },
   place: {
     hand: { on: floor, x: handX, z: hands, points: 'forward' },
     ball: { on: floor, x: footX, z: feet, points: 'forward' },
@@ -146,7 +177,18 @@ export const sittingOnFloor = ({ kneesBent = false } = {}): Posture => ({
 /** The left shin is in front, and the hands rest on the knees. */
 export const crossLegged = (): Posture => ({
   pose: {
-    ...{ y: 12, lean: -4, lowerFlex: 5, hipFlex: 104, hipOut: 46, hipTurn: 66, kneeL: 122, kneeR: 142, ankle: -28, ankleSide: -10 },
+    ...{
+      y: 12,
+      lean: -4,
+      lowerFlex: 5,
+      hipFlex: 104,
+      hipOut: 46,
+      hipTurn: 66,
+      kneeL: 122,
+      kneeR: 142,
+      ankle: -28,
+      ankleSide: -10,
+    },
     ...{ armRaise: 22, armPlane: 35, armTurn: 10, elbow: 50, pronate: 160 },
   },
   place: {

@@ -5,6 +5,7 @@ import { JOINT, JOINTS, type JointName, type Range } from '../rig/joints';
 import { sidedPose, type SidedPose } from '../rig/pose';
 import { SIDES, type Side } from '../rig/skeleton';
 import { MotionError, type Goal, type Key, type Motion, type Posture } from './language';
+import { isEven } from './mirror';
 import { placementOf, sameSupport, sidedPlaces, type Placement, type SidedPlaces } from './placements';
 
 export interface ScriptedKey {
@@ -17,6 +18,8 @@ export interface ScriptedKey {
   /** The parts that this key itself places. */
   mentioned: PartName[];
   hands: Record<Side, HandShape>;
+  /** Both sides do the same. */
+  even: boolean;
 }
 
 type Goals = Partial<Record<PartName, Goal>>;
@@ -86,6 +89,7 @@ export function scriptOf({ keys, always, range = 'ordinary' }: Motion): Scripted
     const before = key.base ? undefined : script.at(-1);
     const stated = { ...sidedPose(always?.pose ?? {}), ...sidedPose(key.pose ?? {}) };
     checkAngles(stated, range, key);
+    if (key.falling && !key.through) throw new MotionError('the figure cannot stop while it is falling', key);
     const places = placesAt(key, always);
     const goals = overlay(key.base ? overlay({}, sidedPlaces(key.base.place)) : contacts, places);
     const placements = entriesOf(goals).map(([name, goal]) => placementOf(name, goal, key));
@@ -100,6 +104,7 @@ export function scriptOf({ keys, always, range = 'ordinary' }: Motion): Scripted
       placements,
       mentioned: entriesOf(places).map(([name]) => name),
       hands: { L: left, R: right },
+      even: (before?.even ?? true) && isEven(key) && isEven(always ?? {}),
     });
     contacts = Object.fromEntries(
       entriesOf(goals).flatMap(([name, goal]) => (lasting(goal) ? [[name, lasting(goal)]] : [])),

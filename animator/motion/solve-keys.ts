@@ -2,17 +2,18 @@
 import { Vector3 } from 'three';
 import { PART } from '../rig/body-parts';
 import { digitRotations } from '../rig/hand-shapes';
-import { JOINTS, LIMB_JOINT, type Angles } from '../rig/joints';
-import { anglesOf, type Pose, type SidedPose } from '../rig/pose';
-import { SIDES, type Side } from '../rig/skeleton';
+import { JOINTS, LIMB_JOINT } from '../rig/joints';
+import { anglesOf, type Pose } from '../rig/pose';
+import { SIDES } from '../rig/skeleton';
 import { isAimed, isAt } from '../solver/aims';
-import { miss, type Constraint, type Miss } from '../solver/miss';
+import type { Constraint, Miss } from '../solver/miss';
 import type { Digits, PosedBody } from '../solver/posed-body';
 import { solve, type Problem, type Solution } from '../solver/solve';
 import { DIRECTION_WORDS, type Placement } from './placements';
 import { plantedAt, sharedPivots, type Scene } from './scene';
 import type { ScriptedKey } from './script';
-import { BETWEEN_STIFFNESS, RESTING_STIFFNESS, SLACK_STIFFNESS, STATED_STIFFNESS } from './stiffness';
+import { BETWEEN_STIFFNESS } from './stiffness';
+import { unmetAngles, wishesOf, type Wishes } from './wishes';
 
 export interface SolvedKey extends ScriptedKey {
   body: PosedBody;
@@ -21,12 +22,6 @@ export interface SolvedKey extends ScriptedKey {
   misses: Miss[];
 }
 
-const BIG_JOINTS = {
-  arm: ['armLift', 'armSweep', 'armSpin', 'elbow', 'pronate'],
-  leg: ['hipFlex', 'hipOut', 'hipTurn', 'knee'],
-} as const;
-/** These go back to their last given angle when nothing holds them, rather than staying as the last key left them. */
-const RELAXING = /^(wrist|wristSide|ankle|ankleSide|shinTurn|toes|shrug|shoulderForward)[LR]$|^(lower|upper|chin)/;
 /** Other places to start an arm from, when the direct way ends against a joint's limit. */
 const ARM_STARTS = [
   { armRaise: 70, armPlane: 50, elbow: 70, pronate: 90 },
@@ -34,36 +29,6 @@ const ARM_STARTS = [
   { armRaise: 50, armPlane: -10, armTurn: 80, elbow: 110, pronate: 130 },
   { armRaise: 35, armPlane: -50, armTurn: -60, elbow: 70, pronate: 60 },
 ].map((pose: Pose) => anglesOf(pose));
-
-function isStated(stated: SidedPose, joint: string) {
-  const side = joint.slice(-1) as Side;
-  if (/^arm(Lift|Sweep)/.test(joint)) return `armRaise${side}` in stated || `armPlane${side}` in stated;
-  return (joint.startsWith('armSpin') ? `armTurn${side}` : joint) in stated;
-}
-
-/** The angles that a key wants, how firmly, and which joints it leaves to the solver. */
-function wishesOf({ key, stated, carried, mentioned }: ScriptedKey, before?: SolvedKey) {
-  const words = { ...carried };
-  const raised = SIDES.filter((side) => isStated(stated, `armLift${side}`));
-  for (const side of raised) words[`armTurn${side}`] = stated[`armTurn${side}`];
-  const said = JOINTS.map(({ name }) => isStated(stated, name));
-  const fromWords = (joint: number) =>
-    said[joint] || RELAXING.test(JOINTS[joint].name) || raised.some((side) => joint === LIMB_JOINT[side].armSpin);
-  const wanted = anglesOf(words).map((angle, joint) =>
-    !before || key.base || fromWords(joint) ? angle : before.body.angles[joint],
-  );
-  const slack = SIDES.flatMap((side) =>
-    (['arm', 'leg'] as const).flatMap((limb) => {
-      const joints = BIG_JOINTS[limb].map((name) => LIMB_JOINT[side][name]);
-      const placed = mentioned.some((name) => PART[name].side === side && PART[name].limb === limb);
-      return placed || joints.some((joint) => said[joint]) ? joints.filter((joint) => !said[joint]) : [];
-    }),
-  );
-  const stiffness = RESTING_STIFFNESS.map((resting, joint) =>
-    said[joint] ? STATED_STIFFNESS : slack.includes(joint) ? SLACK_STIFFNESS : resting,
-  );
-  return { wanted, stiffness, slack, said };
-}
 
 /** The directions of a placement that aim it. On a rigid handle `thumb` only says which way round the hand goes. */
 export const aimedWords = ({ support, directions }: Placement) =>
@@ -81,11 +46,11 @@ function aimsOf(placement: Placement): Constraint[] {
 function untangle(problem: Problem, first: Solution, { placements }: ScriptedKey) {
   let best = first;
   for (const side of SIDES) {
-    const joints = [...BIG_JOINTS.arm, 'wrist', 'wristSide'] as const;
+    const joints = ['armLift', 'armSweep', 'armSpin', 'elbow', 'pronate', 'wrist', 'wristSide'] as const;
     const indices = joints.map((name) => LIMB_JOINT[side][name]);
     const isStrained = () =>
       best.misses.some(
-        ({ kind, size, rows }) => kind === 'range' && size > 0.05 && indices.includes(rows[0].joint ?? -1),
+        ({ kind, size, rows }) => kind === 'range' && size > 0.05 && indices.some((joint) => rows[0].slopes?.[joint]),
       );
     if (!placements.some(({ part }) => part.side === side && part.limb === 'arm')) continue;
     for (const armStart of ARM_STARTS) {
@@ -98,20 +63,18 @@ function untangle(problem: Problem, first: Solution, { placements }: ScriptedKey
   return best;
 }
 
-function angleMisses(angles: Angles, wanted: Angles, said: boolean[]) {
-  return JOINTS.flatMap(({ name }, joint) => {
-    const value = angles[joint] - wanted[joint];
-    const what = /^arm(Lift|Sweep)/.test(name)
-      ? `arm${name.slice(-1)} is off its raise and plane`
-      : `${name} is ${value > 0 ? 'over' : 'under'} its angle`;
-    return said[joint] ? miss('angle', what, [{ value, levers: [] }]) : [];
-  });
+/** A straight knee or elbow cannot feel which way to bend, so a slack one starts a little bent. */
+function softened({ wanted, slack }: Wishes) {
+  const isHinge = (joint: number) => slack.includes(joint) && /^(knee|elbow)/.test(JOINTS[joint].name);
+  return wanted.map((angle, joint) => (isHinge(joint) ? Math.max(angle, 35) : angle));
 }
 
 function solveKey(scene: Scene, scripted: ScriptedKey, before?: SolvedKey): SolvedKey {
-  const { key, placements, hands } = scripted;
-  const { wanted, stiffness, slack, said } = wishesOf(scripted, before);
+  const { key, placements, hands, even } = scripted;
+  const wishes = wishesOf(scripted, before?.body.angles);
+  const { wanted, stiffness, slack } = wishes;
   const digits = { L: digitRotations(hands.L), R: digitRotations(hands.R) };
+  if (before && !(key.base ?? key.pose ?? key.place)) return { ...before, key, hands, digits };
   const planted = placements.flatMap((placement) =>
     !before || placement.moved || placement.slides
       ? []
@@ -123,14 +86,14 @@ function solveKey(scene: Scene, scripted: ScriptedKey, before?: SolvedKey): Solv
   const held = [
     ...scene.contacts(placements, stillHolding),
     ...planted,
-    ...(key.through ? [] : [scene.balance(placements)]),
+    ...(key.falling ? [] : [scene.balance(placements)]),
   ];
   const solid = scene.solidity(placements);
   const aims = placements.flatMap(aimsOf);
 
   // First as a ghost, so that a rough start is not trapped on the wrong side of a bench or a limb.
-  const ghostly = { samples: scene.samples, digits, wanted, stiffness, constraints: [...held, ...aims] };
-  const rough = untangle(ghostly, solve(ghostly), scripted).body.angles;
+  const ghostly = { samples: scene.samples, digits, wanted, stiffness, even, constraints: [...held, ...aims] };
+  const rough = untangle(ghostly, solve(ghostly, softened(wishes)), scripted).body.angles;
   // A limb that has found its place no longer pulls the trunk back toward where it came from.
   const eased = wanted.map((angle, joint) => (slack.includes(joint) ? rough[joint] : angle));
   const fitted = solve({ ...ghostly, wanted: eased, constraints: [...held, ...aims, ...solid] }, rough).body.angles;
@@ -141,7 +104,7 @@ function solveKey(scene: Scene, scripted: ScriptedKey, before?: SolvedKey): Solv
     stiffness: BETWEEN_STIFFNESS,
     constraints: [...held, ...solid],
   });
-  const unmet = [...aims.flatMap((aim) => aim(body)), ...angleMisses(body.angles, wanted, said)];
+  const unmet = [...aims.flatMap((aim) => aim(body)), ...unmetAngles(wishes, body.angles)];
   return { ...scripted, body, digits, misses: [...misses, ...unmet] };
 }
 

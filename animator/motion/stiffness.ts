@@ -3,7 +3,9 @@ import { JOINTS, type LimbJoint, type TrunkJoint } from '../rig/joints';
 
 export const STATED_STIFFNESS = 0.3;
 /** For the big joints of a limb that a key moves without giving their angles. */
-export const SLACK_STIFFNESS = 0.012;
+export const SLACK_STIFFNESS = 0.008;
+/** For a leg that a key gives no reason to move. */
+export const FIRM_STIFFNESS = 0.12;
 
 const BY_JOINT: Record<TrunkJoint | LimbJoint, number> = {
   x: 0.004,
@@ -27,19 +29,19 @@ const BY_JOINT: Record<TrunkJoint | LimbJoint, number> = {
   shoulderForward: 0.16,
   armLift: 0.025,
   armSweep: 0.025,
-  armSpin: 0.02,
+  armSpin: 0.028,
   elbow: 0.02,
   pronate: 0.012,
   wrist: 0.06,
   wristSide: 0.08,
   hipFlex: 0.04,
   hipOut: 0.03,
-  hipTurn: 0.03,
+  hipTurn: 0.022,
   knee: 0.05,
   shinTurn: 0.15,
-  ankle: 0.02,
+  ankle: 0.026,
   ankleSide: 0.05,
-  toes: 0.015,
+  toes: 0.012,
 };
 
 export const RESTING_STIFFNESS = JOINTS.map(({ name }) => BY_JOINT[name.replace(/[LR]$/, '') as keyof typeof BY_JOINT]);

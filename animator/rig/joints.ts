@@ -30,9 +30,9 @@ const TRUNK_JOINTS = {
 const LIMB_JOINTS = {
   shrug: joint([-14, 36]),
   shoulderForward: joint([-24, 26], [-30, 32]),
-  // The shoulder's own three numbers: see shoulder.ts.
-  armLift: joint([-118, 112], [-125, 122]),
-  armSweep: joint([-88, 96], [-98, 102]),
+  // The shoulder's own three numbers. shoulder.ts limits the first two together.
+  armLift: joint(FREE),
+  armSweep: joint(FREE),
   armSpin: joint([-105, 100], [-125, 112]),
   elbow: joint([-2, 148], [-2, 154]),
   pronate: joint([-8, 182]),

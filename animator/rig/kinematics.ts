@@ -39,10 +39,19 @@ export function directionOnBone(bones: Float64Array, bone: number, bind: Vec3, t
   return target.fromArray(bind).applyQuaternion(scratch.fromArray(bones, bone * BONE_STRIDE));
 }
 
+/** Writes the current rotation, and the joint at `point` for the pelvis or on its parent for any other bone. */
 function store(bones: Float64Array, bone: number) {
   const at = bone * BONE_STRIDE;
-  if (bone > 0) pointOnBone(bones, PARENT[bone], BONES[bone].joint, point).toArray(bones, at + 4);
-  scratch.multiplyQuaternions(current, FROM_BIND[bone]).toArray(bones, at);
+  if (bone > 0) pointOnBone(bones, PARENT[bone], BONES[bone].joint, point);
+  scratch.multiplyQuaternions(current, FROM_BIND[bone]);
+  // Spelt out, since `toArray` sees arrays of many kinds and is several times slower.
+  bones[at] = scratch.x;
+  bones[at + 1] = scratch.y;
+  bones[at + 2] = scratch.z;
+  bones[at + 3] = scratch.w;
+  bones[at + 4] = point.x;
+  bones[at + 5] = point.y;
+  bones[at + 6] = point.z;
 }
 
 function bendSpine(bones: Float64Array, bone: number, flex: number, side: number, twist: number) {
@@ -56,7 +65,7 @@ function placeTrunk(a: Angles, bones: Float64Array) {
   const j = JOINT;
   current.identity();
   rotate(Y, a[j.turn]);
-  point.fromArray(a, j.x).toArray(bones, 4);
+  point.fromArray(a, j.x);
   bendSpine(bones, BONE.pelvis, a[j.lean], a[j.tilt], a[j.roll]);
   pelvis.copy(current);
   bendSpine(bones, BONE.lumbar1, a[j.lowerFlex] / 2, a[j.lowerSide] / 2, a[j.lowerTwist] / 2);

@@ -10,7 +10,7 @@ export const MISS_WEIGHT = {
   slide: 3,
   roll: 0.5,
   spot: 1,
-  spotAngle: 0.25,
+  spotAngle: 0.18,
   grip: 4,
   gripAngle: 0.3,
   position: 1,
@@ -30,11 +30,11 @@ export interface Lever {
   torque: Vector3;
 }
 
-/** One number that should be zero. It depends on bones through `levers`, or directly on one `joint`. */
+/** One number that should be zero. It depends on bones through `levers`, or directly on joints through `slopes`. */
 export interface Row {
   value: number;
   levers: Lever[];
-  joint?: number;
+  slopes?: Record<number, number>;
 }
 
 export interface Miss {

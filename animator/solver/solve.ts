@@ -1,6 +1,7 @@
 // Levenberg–Marquardt: the pose nearest the wanted angles at which the constraints hold.
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 import { JOINTS, type Angles } from '../rig/joints';
+import { evened } from '../rig/symmetry';
 import { boneRates } from './bone-rates';
 import { MISS_WEIGHT, type Constraint, type Miss } from './miss';
 import { PosedBody, type Digits } from './posed-body';
@@ -13,6 +14,8 @@ export interface Problem {
   /** What a degree away from `wanted` costs, for each joint. */
   stiffness: ArrayLike<number>;
   constraints: readonly Constraint[];
+  /** Both sides do the same, so the solution must too. */
+  even: boolean;
 }
 
 export interface Solution {
@@ -26,7 +29,8 @@ const MOST_STEPS = 60;
 const LARGEST_STEP = 20;
 const SETTLED_STEP = 0.03;
 
-function evaluate({ samples, digits, wanted, stiffness, constraints }: Problem, angles: Angles): Solution {
+function evaluate({ samples, digits, wanted, stiffness, constraints, even }: Problem, trial: Angles): Solution {
+  const angles = even ? evened(trial) : trial;
   const body = new PosedBody(samples, angles, digits);
   const misses = constraints.flatMap((constraint) => constraint(body));
   let cost = angles.reduce((sum, angle, joint) => sum + ((angle - wanted[joint]) * stiffness[joint]) ** 2, 0);
@@ -45,7 +49,7 @@ function linearise({ wanted, stiffness }: Problem, { body, misses }: Solution) {
     const weight = MISS_WEIGHT[kind];
     for (const row of rows) {
       slope.fill(0);
-      if (row.joint !== undefined) slope[row.joint] = weight;
+      for (const joint in row.slopes) slope[+joint] = row.slopes[+joint] * weight;
       for (const { bone, force, torque } of row.levers) {
         for (const { joint, turn, shift } of rates[bone])
           slope[joint] += (force.dot(shift) + torque.dot(turn)) * weight;
@@ -63,7 +67,7 @@ function linearise({ wanted, stiffness }: Problem, { body, misses }: Solution) {
 function dampedStep({ curvature, gradient }: ReturnType<typeof linearise>, damping: number) {
   const damped = new Matrix(curvature);
   for (let i = 0; i < SIZE; i++) damped.set(i, i, curvature[i][i] + damping);
-  return new CholeskyDecomposition(damped).solve(Matrix.columnVector(gradient)).to1DArray();
+  return Float64Array.from(new CholeskyDecomposition(damped).solve(Matrix.columnVector(gradient)).to1DArray());
 }
 
 export function solve(problem: Problem, start = problem.wanted): Solution {
@@ -71,7 +75,8 @@ export function solve(problem: Problem, start = problem.wanted): Solution {
   let equations = linearise(problem, best);
   let damping = 1e-4;
   for (let steps = 0; steps < MOST_STEPS;) {
-    const step = dampedStep(equations, damping);
+    const freeStep = dampedStep(equations, damping);
+    const step = problem.even ? evened(freeStep) : freeStep;
     const largest = Math.max(...step.map(Math.abs));
     if (largest < SETTLED_STEP) break;
     if (largest > LARGEST_STEP) {

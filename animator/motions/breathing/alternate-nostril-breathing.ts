@@ -5,8 +5,11 @@ const empty: Key = { name: 'exhale' };
 
 export const motion: Motion = {
   always: {
-    pose: { neckFlex: 3, neckTwist: 0, neckSide: 0 },
-    place: { nostrilHoldR: { rides: 'nose', x: 0, y: 0, z: 0, thumb: 'right', points: [0, 1, 0.1] } },
+    pose: { tilt: 0, roll: 0, turn: 0, neckFlex: 3, neckTwist: 0, neckSide: 0 },
+    place: {
+      nostrilHoldR: { rides: 'nose', x: 0, y: 0, z: 0, faces: 'back', points: [0.3, 1, 0] },
+      elbowR: { rides: 'chest', x: -18 },
+    },
   },
   keys: [
     { ...empty, base: crossLegged(), hands: { R: 'thumbCloses' } },

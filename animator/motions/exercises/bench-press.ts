@@ -10,7 +10,12 @@ export const motion: Motion = {
     place: { hand: { grip: bar.handle, thumb: 'in' }, head: { on: bench.back } },
   },
   keys: [
-    { name: 'arms straight', base: recliningOn(bench), pose: { armRaise: 90, elbow: 6, armPlane: 75 }, place: { hand: { x: 36, z: -48 } } },
+    {
+      name: 'arms straight',
+      base: recliningOn(bench),
+      pose: { armRaise: 90, elbow: 6, armPlane: 75 },
+      place: { hand: { x: 36, z: -48 } },
+    },
     { name: 'on the chest', place: { hand: { y: 70, z: -35 }, forearm: { points: 'up' } } },
   ],
 };

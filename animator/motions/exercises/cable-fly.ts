@@ -7,6 +7,10 @@ export const motion: Motion = {
   always: { pose: { lean: 10, elbow: 24 }, place: { hand: { grip: cables.handle, thumb: 'up' } } },
   keys: [
     { name: 'wide', base: splitStance(), pose: { armRaise: 78, armPlane: 2, armTurn: 0, shoulderForward: -8 } },
-    { name: 'together', pose: { armTurn: -70 }, place: { hand: { x: 5, y: 131 }, arm: { points: 'forward' } } },
+    {
+      name: 'together',
+      pose: { armRaise: 88, armPlane: 90, armTurn: -80, shoulderForward: 6 },
+      place: { hand: { x: 6 } },
+    },
   ],
 };

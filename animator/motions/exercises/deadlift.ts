@@ -18,10 +18,16 @@ export const motion: Motion = {
       through: true,
       seconds: 0.8,
       effort: 1,
-      pose: { lean: 55 },
+      pose: { lean: 56, knee: 30 },
       place: { hand: { y: 51, z: 9.5 }, shoulder: { z: 15 } },
     },
-    { name: 'standing', seconds: 0.9, effort: 0.9, pose: { lean: 0, knee: 1, neckFlex: 0, shoulderForward: -4 }, place: { hand: { z: 12 } } },
+    {
+      name: 'standing',
+      seconds: 0.9,
+      effort: 0.9,
+      pose: { lean: 0, knee: 1, neckFlex: 0, shoulderForward: -4 },
+      place: { hand: { z: 14 }, pelvis: { z: 2 } },
+    },
   ],
   braced: true,
 };

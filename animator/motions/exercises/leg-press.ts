@@ -9,7 +9,11 @@ export const motion: Motion = {
       name: 'legs long',
       base: recliningOn(machine, { feet: false }),
       pose: { knee: 14, hipTurn: 8 },
-      place: { foot: { on: machine.plate, x: 17 }, head: { on: machine.back }, hand: { grip: machine.handle, thumb: 'forward' } },
+      place: {
+        foot: { on: machine.plate, x: 17 },
+        head: { on: machine.back },
+        hand: { grip: machine.handle, thumb: [0, 1, 1] },
+      },
     },
     { name: 'knees bent', pose: { knee: 96 } },
   ],

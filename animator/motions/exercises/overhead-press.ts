@@ -17,8 +17,13 @@ export const motion: Motion = {
       through: true,
       seconds: 0.65,
       pose: { lean: -2, upperFlex: -7, chinTuck: 14 },
-      place: { hand: { y: 174, z: 12 }, forearm: { points: 'up' } },
+      place: { hand: { y: 174, z: 13 }, forearm: { points: [-0.25, 1, -0.15] } },
     },
-    { name: 'overhead', seconds: 0.85, pose: { lean: 1, upperFlex: -3, chinTuck: 0, elbow: 5 }, place: { hand: { z: 4 } } },
+    {
+      name: 'overhead',
+      seconds: 0.85,
+      pose: { lean: 1, upperFlex: -3, chinTuck: 0 },
+      place: { hand: { y: 213.5, z: 4 } },
+    },
   ],
 };

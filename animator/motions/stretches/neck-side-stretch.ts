@@ -4,8 +4,17 @@ export const motion: Motion = {
   keys: [
     { name: 'standing', base: standing() },
     { name: 'arm out', through: true, seconds: 0.9, pose: { armRaiseR: 95, armPlaneR: 30, elbowR: 60 } },
-    { name: 'hand on the head', seconds: 1.1, pose: { neckSide: -4, neckTwist: 0, neckFlex: 0 }, place: { handR: { on: skinOf('head', [0.7, 1, 0]), points: [1, -0.6, 0] } } },
-    { name: 'ear to shoulder', seconds: 1.8, pose: { neckSide: -36, neckTwist: 0, neckFlex: 0, shrugL: -7, shrugR: -8 } },
+    {
+      name: 'hand on the head',
+      seconds: 1.1,
+      pose: { neckSide: -4, neckTwist: 0, neckFlex: 0 },
+      place: { handR: { on: skinOf('head', [0.7, 1, 0]), points: [1, -0.6, 0] } },
+    },
+    {
+      name: 'ear to shoulder',
+      seconds: 1.8,
+      pose: { neckSide: -36, neckTwist: 0, neckFlex: 0, shrugL: -7, shrugR: -8 },
+    },
   ],
   view: { around: 20, focus: ['head', 'chest1', 'chest2', 'forearmR', 'handR'] },
 };
