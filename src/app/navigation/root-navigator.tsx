@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { useMidnightRollover } from '@/features/allowance/hooks/useMidnightRollover';
@@ -11,7 +12,7 @@ import { PlayerScreen } from '../screens/player';
 import { Tabs } from './tabs';
 
 // Already on for phones. In a browser it takes the hidden tabs out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<Routes>();
 
