@@ -45,6 +45,16 @@ test('cards show padlocks once the free routine is used', async ({ page, app }) 
   await app.expectAccessible();
 });
 
+test('a library keeps its place on the way back from a routine', async ({ app }) => {
+  const card = app.card(catalogue.routines[9].title);
+  await app.open();
+  await app.openTab('Stretch');
+  await app.scrollTo(card);
+  await card.click();
+  await app.button('Back').click();
+  await expect(card).toBeInViewport();
+});
+
 test('poses filter by level', async ({ page, app }) => {
   const rowsAt = (level) => app.screen.getByRole('button', { name: level });
   await app.open();

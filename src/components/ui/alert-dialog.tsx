@@ -7,7 +7,7 @@ import type { Colour } from '@/lib/theme';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
-import { OVERLAY_CLASSES, useCoversApp } from './overlay';
+import { OVERLAY_CLASSES, useCoversApp, useReturnFocus } from './overlay';
 import { Heading, Text } from './text';
 
 interface DialogAction {
@@ -39,6 +39,7 @@ export function AlertDialog({
 }: AlertDialogProps) {
   const primaryButton = useRef<View>(null);
   const { height } = useWindowDimensions();
+  const returnFocus = useReturnFocus(open);
   useCoversApp(open);
   if (!open) return null;
   return (
@@ -46,6 +47,7 @@ export function AlertDialog({
       <Primitive.Portal>
         <View accessibilityViewIsModal className={classes(OVERLAY_CLASSES, 'items-center justify-center p-5')}>
           <Primitive.Content
+            onCloseAutoFocus={returnFocus}
             onOpenAutoFocus={() => primaryButton.current?.focus()}
             style={{ width: '100%', maxWidth: 380 }}
           >

@@ -9,7 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { classes } from '@/lib/classes';
 
 import { IconButton } from './icon-button';
-import { OVERLAY_CLASSES, useCoversApp } from './overlay';
+import { OVERLAY_CLASSES, useCoversApp, useReturnFocus } from './overlay';
 import { Heading } from './text';
 
 const CLOSING_DISTANCE = 90;
@@ -26,6 +26,7 @@ interface BottomSheetProps {
 
 /** Closes by a drag down, its close button, a tap outside, Escape or Android's back button. */
 export function BottomSheet({ open, ...panel }: BottomSheetProps) {
+  const returnFocus = useReturnFocus(open);
   useCoversApp(open);
   if (!open) return null;
   return (
@@ -38,7 +39,7 @@ export function BottomSheet({ open, ...panel }: BottomSheetProps) {
             onPress={() => panel.onClose()}
             className="pointer-events-auto absolute inset-0"
           />
-          <Primitive.Content onInteractOutside={(event) => event.preventDefault()}>
+          <Primitive.Content onCloseAutoFocus={returnFocus} onInteractOutside={(event) => event.preventDefault()}>
             <Panel {...panel} />
           </Primitive.Content>
         </View>
