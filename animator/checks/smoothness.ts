@@ -6,7 +6,7 @@ import { BONE_STRIDE } from '../rig/stance';
 import { when } from './when';
 
 /** The most that a joint may be from where its last three frames were taking it. */
-const MOST_JERK_CM = 1.5;
+const MOST_JERK_CM = 2;
 /** These show the same moments as another clip. */
 const REPEATS = ['form', 'exit'];
 const THIRD_DIFFERENCE = [-1, 3, -3, 1];

@@ -55,9 +55,11 @@ function overlay(goals: Goals, places: SidedPlaces): Goals {
   return result;
 }
 
-/** What of a goal lasts into the next key. */
-function lasting({ on, grip, slides }: Goal): Goal | undefined {
-  return (on && { on, slides }) ?? (grip && { grip, slides });
+/** What of a goal lasts into the next key. On a machine's moving part, so does its place across that part. */
+function lasting({ on, grip, slides, x, from, rides }: Goal): Goal | undefined {
+  const onMachine = (on?.kind === 'surface' && on.moves) || grip?.mount === 'guided';
+  const across = onMachine && !from && !rides ? { x } : {};
+  return (on && { on, slides, ...across }) ?? (grip && { grip, slides, ...across });
 }
 
 /** A key's own places, with what the motion says of every key. */

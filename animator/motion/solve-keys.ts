@@ -2,13 +2,11 @@
 import { Vector3 } from 'three';
 import { PART } from '../rig/body-parts';
 import { digitRotations } from '../rig/hand-shapes';
-import { JOINTS, LIMB_JOINT } from '../rig/joints';
-import { anglesOf, type Pose } from '../rig/pose';
-import { SIDES } from '../rig/skeleton';
 import { isAimed, isAt } from '../solver/aims';
 import type { Constraint, Miss } from '../solver/miss';
 import type { Digits, PosedBody } from '../solver/posed-body';
-import { solve, type Problem, type Solution } from '../solver/solve';
+import { solveWithRestarts } from '../solver/restarts';
+import { solve } from '../solver/solve';
 import { DIRECTION_WORDS, type Placement } from './placements';
 import { plantedAt, sharedPivots, type Scene } from './scene';
 import type { ScriptedKey } from './script';
@@ -22,14 +20,6 @@ export interface SolvedKey extends ScriptedKey {
   misses: Miss[];
 }
 
-/** Other places to start an arm from, when the direct way ends against a joint's limit. */
-const ARM_STARTS = [
-  { armRaise: 70, armPlane: 50, elbow: 70, pronate: 90 },
-  { armRaise: 150, armPlane: 50, elbow: 90, pronate: 130 },
-  { armRaise: 50, armPlane: -10, armTurn: 80, elbow: 110, pronate: 130 },
-  { armRaise: 35, armPlane: -50, armTurn: -60, elbow: 70, pronate: 60 },
-].map((pose: Pose) => anglesOf(pose));
-
 /** The directions of a placement that aim it. On a rigid handle `thumb` only says which way round the hand goes. */
 export const aimedWords = ({ support, directions }: Placement) =>
   DIRECTION_WORDS.filter(
@@ -40,33 +30,6 @@ function aimsOf(placement: Placement): Constraint[] {
   const { part, position, origin, directions } = placement;
   const aimed = aimedWords(placement).map((word) => isAimed(part, word, new Vector3(...(directions[word] ?? []))));
   return position ? [...aimed, isAt(part, position, origin)] : aimed;
-}
-
-/** Tries each arm that was placed from other starts, if the first solution is strained. */
-function untangle(problem: Problem, first: Solution, { placements }: ScriptedKey) {
-  let best = first;
-  for (const side of SIDES) {
-    const joints = ['armLift', 'armSweep', 'armSpin', 'elbow', 'pronate', 'wrist', 'wristSide'] as const;
-    const indices = joints.map((name) => LIMB_JOINT[side][name]);
-    const isStrained = () =>
-      best.misses.some(
-        ({ kind, size, rows }) => kind === 'range' && size > 0.05 && indices.some((joint) => rows[0].slopes?.[joint]),
-      );
-    if (!placements.some(({ part }) => part.side === side && part.limb === 'arm')) continue;
-    for (const armStart of ARM_STARTS) {
-      if (!isStrained()) break;
-      const start = best.body.angles.map((angle, joint) => (indices.includes(joint) ? armStart[joint] : angle));
-      const other = solve(problem, start);
-      if (other.cost < best.cost * 0.95) best = other;
-    }
-  }
-  return best;
-}
-
-/** A straight knee or elbow cannot feel which way to bend, so a slack one starts a little bent. */
-function softened({ wanted, slack }: Wishes) {
-  const isHinge = (joint: number) => slack.includes(joint) && /^(knee|elbow)/.test(JOINTS[joint].name);
-  return wanted.map((angle, joint) => (isHinge(joint) ? Math.max(angle, 35) : angle));
 }
 
 function solveKey(scene: Scene, scripted: ScriptedKey, before?: SolvedKey): SolvedKey {
@@ -93,7 +56,7 @@ function solveKey(scene: Scene, scripted: ScriptedKey, before?: SolvedKey): Solv
 
   // First as a ghost, so that a rough start is not trapped on the wrong side of a bench or a limb.
   const ghostly = { samples: scene.samples, digits, wanted, stiffness, even, constraints: [...held, ...aims] };
-  const rough = untangle(ghostly, solve(ghostly, softened(wishes)), scripted).body.angles;
+  const rough = solveWithRestarts(ghostly, slack).body.angles;
   // A limb that has found its place no longer pulls the trunk back toward where it came from.
   const eased = wanted.map((angle, joint) => (slack.includes(joint) ? rough[joint] : angle));
   const fitted = solve({ ...ghostly, wanted: eased, constraints: [...held, ...aims, ...solid] }, rough).body.angles;

@@ -10,7 +10,7 @@ export const motion: Motion = {
       name: 'on the floor',
       base: standing({ x: 12, toesOut: 10 }),
       effort: 0.3,
-      pose: { lean: 68, neckFlex: -12 },
+      pose: { lean: 68, knee: 74, neckFlex: -12 },
       place: { hand: { x: 26, y: bar.floorHeight, z: 9.5 }, shoulder: { z: 14 } },
     },
     {
