@@ -12,7 +12,7 @@ const folded: Measure = (now, bind) => (1 - now.dot(bind)) / 2;
 const LIMB_DRIVES = {
   shrugged: ['clavicle', ({ y }) => smoothstep(0, 0.65, y)],
   squeezed: ['clavicle', ({ z }) => smoothstep(0, -0.5, z)],
-  armDown: ['arm', ({ x, y }) => smoothstep(0.8, -0.1, x) * smoothstep(-0.2, -0.8, y)],
+  armDown: ['arm', ({ x, y }) => smoothstep(0.8, 0, x) * smoothstep(-0.2, -0.8, y)],
   armForward: ['arm', ({ x, z }) => smoothstep(0.1, 0.9, z) * smoothstep(1, -0.3, x)],
   armUp: ['arm', ({ y }) => smoothstep(-0.5, 1, y)],
   elbowBent: ['forearm', folded],

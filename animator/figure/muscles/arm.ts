@@ -1,4 +1,4 @@
-import { back, cuff, front, onArm, type Sheet } from './sheet';
+import { back, cuff, front, onArm, top, type Sheet } from './sheet';
 
 // prettier-ignore
 export const ARM_SHEETS: Sheet[] = [
@@ -7,8 +7,8 @@ export const ARM_SHEETS: Sheet[] = [
     [front(11.2, 146.7), front(17, 142.9), onArm(8.5, 6), onArm(13.5, 60)],
     [front(15.6, 147.6), onArm(1.5, 38), onArm(8, 50), onArm(14, 76)]] },
   { muscle: 'side-shoulder', bulge: 0.65, taper: [0.3, 1, 0.9], lean: [0.7, 1, 0.7], flesh: [0.02, 0.98], fibres: [
-    [onArm(-3, 70), onArm(2.5, 54), onArm(9, 65), onArm(15, 85)],
-    [onArm(-3, 112), onArm(2.5, 122), onArm(9, 113), onArm(15, 96)]] },
+    [top(18.6, 0.8), onArm(3, 54), onArm(9, 65), onArm(15, 85)],
+    [top(18.6, -3.8), onArm(3, 122), onArm(9, 113), onArm(15, 96)]] },
   { muscle: 'rear-shoulder', bulge: 0.85, taper: [0.6, 1, 0.8], lean: [0.5, 1, 1.2], flesh: [0.03, 1], fibres: [
     [back(16.4, 146.2), onArm(2, 138), onArm(8, 128), onArm(14, 105)],
     [back(11.2, 143), back(17, 140.8), onArm(8, 172), onArm(13, 122)]] },

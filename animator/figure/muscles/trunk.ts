@@ -17,7 +17,7 @@ export const TRUNK_SHEETS: Sheet[] = [
   { muscle: 'neck', bulge: 0.12, fibres: [
     [onNeck(159.5, 116), onNeck(154, 84), top(7, 1)],
     [onNeck(160, 124), onNeck(154.5, 96), top(10, 0)]] },
-  { muscle: 'neck', bulge: 0.2, fibres: [
+  { muscle: null, bulge: 0.2, fibres: [
     [onNeck(158, 6), onNeck(154, 6), onNeck(150.5, 3)],
     [onNeck(159, 48), onNeck(155, 22), onNeck(151, 6)]] },
   // The collarbone, round the tip of the shoulder and along the spine of the shoulder blade.

@@ -22,23 +22,17 @@ const EASING_STEPS = 8;
 
 const read = (vectors: Float32Array, vertex: number) => new Vector3().fromArray(vectors, vertex * 3);
 
-/** Pushes skin out of a solid. Skin that faces into it is inside a fold, and stays. */
-function fillOut(position: Float32Array, normal: Float32Array, vertices: Uint32Array, filler: Solid) {
+function fillOut(position: Float32Array, vertices: Uint32Array, filler: Solid) {
   for (const vertex of vertices) {
     const point = vectorAt(position, vertex);
-    if (filler(point) >= 0) continue;
-    const push = new Vector3(...towardsSurface(filler, point)).sub(read(position, vertex));
-    const outward = smoothstep(-0.3, 0.6, push.clone().normalize().dot(read(normal, vertex)));
-    read(position, vertex)
-      .addScaledVector(push, outward)
-      .toArray(position, vertex * 3);
+    if (filler(point) < 0) position.set(towardsSurface(filler, point), vertex * 3);
   }
 }
 
 function ease(patch: Surface, position: Float32Array, rounds: number, free: Uint32Array, filler?: Solid) {
   let eased: Float32Array = position.slice();
   for (let step = 0; step < EASING_STEPS; step++) {
-    if (filler) fillOut(eased, normalsOf(patch, eased, 2), free, filler);
+    if (filler) fillOut(eased, free, filler);
     eased = blurVectors(patch, eased, rounds / EASING_STEPS, free);
   }
   return { position: eased, normal: normalsOf(patch, eased, 6) };

@@ -60,6 +60,7 @@ function simplify(surface: Surface, half: Half, triangles: number) {
   const guarded: [field: Float32Array, weight: number][] = [
     ...axesOf(surface, half.normal).map((axis): [Float32Array, number] => [axis, 0.3]),
     [fieldOf(surface, (v) => half.tone[v * 2 + 1]), 0.8],
+    [fieldOf(surface, (v) => (1 - half.tone[v * 2 + 1]) * smoothstep(158, 161, half.position[v * 3 + 1])), 2.5],
     [fieldOf(surface, (v) => half.grain[v * 4 + 2]), 0.15],
     [fieldOf(surface, (v) => clamp(half.cover[v * 3 + 2], -0.5, 0.5)), 0.6],
     [fieldOf(surface, (v) => half.near.share[v * MUSCLES_PER_VERTEX]), 0.4],

@@ -66,7 +66,7 @@ function trunkShares([x, y, z]: Vec3, share: number): Shares {
     ['chest1', smoothstep(123, 139, y)],
     ['chest2', smoothstep(146, 154, y + 0.3 * z)],
     ['neck1', smoothstep(152, 160, y + 0.4 * z)],
-    ['neck2', smoothstep(158, 163, y + 0.7 * z)],
+    ['neck2', smoothstep(156.5, 162, y + 0.6 * z)],
     ['head'],
   ]);
 }
@@ -89,10 +89,16 @@ function coreAt(p: Vec3): Vec3 {
   const inTrunk: Vec3 = [p[0] * 0.7 * smoothstep(158, 148, p[1]), p[1], mix(-2, p[2], 0.4)];
   const inArm = armShare(p);
   if (p[1] > 115 || inArm) {
-    const [out, down] = ARM.toLocal(p);
+    const [out, down, forward] = ARM.toLocal(p);
     const deep = between(inTrunk, ARM.toBind([0, down, 0]), smoothstep(0, 0.5, inArm));
     const nearShoulder = smoothstep(5, 12, p[0]) * smoothstep(20, 8, down) * smoothstep(115, 125, p[1]);
-    return between(deep, p, nearShoulder * mix(0.8, 0.5, smoothstep(-5, 0, out)));
+    const inCrookOfElbow = smoothstep(8, 4, Math.abs(down - 30)) * smoothstep(-1.5, 1.5, forward);
+    // A core near the skin lets it stretch flat across the armpit and crease cleanly at the elbow.
+    return between(
+      deep,
+      ARM.toBind([out * (1 - inCrookOfElbow), down, forward]),
+      inCrookOfElbow + nearShoulder * mix(0.75, 0.4, smoothstep(-5, 0, out)),
+    );
   }
   const inLeg = smoothstep(0, 0.5, legShare(p)) * smoothstep(0, 5, p[0] + Math.max(0, 83 - p[1]));
   return between(inTrunk, LEG.toBind([0, Math.max(0, LEG.toLocal(p)[1]), -1]), inLeg);
@@ -122,8 +128,8 @@ export function skinWeights(surface: Surface, normal: Float32Array): SkinWeights
   });
   return {
     weights: fields.map((field) =>
-      girdles.some((vertex) => field[vertex] > 0) ? blur(surface, field, 50, girdles) : field,
+      girdles.some((vertex) => field[vertex] > 0) ? blur(surface, field, 16, girdles) : field,
     ),
-    core: blurVectors(surface, core, 50, girdles),
+    core: blurVectors(surface, core, 16, girdles),
   };
 }

@@ -1,5 +1,5 @@
 // Poses in which the skin round a left joint is sculpted again. Places are in the posed figure, which stands upright.
-import { ARM, LEG } from '../../rig/limb-frames';
+import { ARM } from '../../rig/limb-frames';
 import type { Vec3 } from '../../rig/maths';
 import type { Pose } from '../../rig/pose';
 import type { Drive } from '../drives';
@@ -28,7 +28,7 @@ export const JOINT_CORRECTIVES: JointCorrectives[] = [
     radius: 20,
     easing: 160,
     correctives: [
-      { drive: 'armDown', pose: { armRaise: 10 } },
+      { drive: 'armDown', pose: { armRaise: 6 }, filler: (p) => ellipsoid(p, [19.6, 140.8, -1.5], [6.4, 7.6, 6.8]) },
       {
         drive: 'armForward',
         pose: { armRaise: 88, armPlane: 100 },
@@ -42,12 +42,10 @@ export const JOINT_CORRECTIVES: JointCorrectives[] = [
     ],
   },
   {
-    centre: ARM.toBind([0, 30, 0]),
-    radius: 13,
-    easing: 32,
-    correctives: [
-      { drive: 'elbowBent', pose: { elbow: 140 }, filler: (p) => ellipsoid(p, [18.5, 114.8, -0.2], [3.9, 4.6, 4.5]) },
-    ],
+    centre: ARM.toBind([0, 30, 2]),
+    radius: 11,
+    easing: 96,
+    correctives: [{ drive: 'elbowBent', pose: { elbow: 140 } }],
   },
   {
     centre: [17, 94, 0],
@@ -58,16 +56,8 @@ export const JOINT_CORRECTIVES: JointCorrectives[] = [
       {
         drive: 'hipBent',
         pose: { hipFlex: 120, hipOut: 14 },
-        filler: (p) => cone(p, [9, 93, -1], [11.5, 99, 9], 8, 7.8),
+        filler: (p) => cone(p, [9, 93, -1], [11.5, 99, 9], 8.6, 8.4),
       },
-    ],
-  },
-  {
-    centre: LEG.toBind([0, 43, -1]),
-    radius: 18,
-    easing: 72,
-    correctives: [
-      { drive: 'kneeBent', pose: { knee: 145 }, filler: (p) => ellipsoid(p, [8.8, 54.6, -2.2], [5.9, 8.4, 7.3]) },
     ],
   },
 ];

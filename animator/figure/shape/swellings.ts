@@ -1,4 +1,4 @@
-// How breath and contracting muscles change the shape of the bind pose.
+// How breath, contracting muscles and bending joints change the shape of the bind pose.
 import { ARM, LEG } from '../../rig/limb-frames';
 import { smoothstep, type Vec3 } from '../../rig/maths';
 import type { Drive } from '../drives';
@@ -36,7 +36,14 @@ export const SWELLINGS: Partial<Record<Drive, (point: Vec3, normal: Vec3) => Vec
     const [out, down, forward] = ARM.toLocal(point);
     const biceps = 1.3 * smoothstep(-1, 5, forward);
     const triceps = -0.5 * smoothstep(-2, -6, forward);
-    return scaled(normal, hump(17.5, 10, down) * hump(0, 12, out) * (biceps + triceps));
+    const elbow = 0.7 * (hump(27, 4, down) + hump(33, 4, down)) * smoothstep(1, -3, forward);
+    return scaled(normal, hump(0, 12, out) * (hump(17.5, 10, down) * (biceps + triceps) + elbow));
+  },
+  kneeBent(point, normal) {
+    const [out, down, forward] = LEG.toLocal(point);
+    const boneEnds = (0.4 * hump(37.5, 6, down) + 1.1 * hump(47.5, 6.5, down)) * smoothstep(-3, 3, forward);
+    const pressedFlesh = 0.06 * out * hump(45, 24, down) * smoothstep(4, -4, forward);
+    return [normal[0] * boneEnds + pressedFlesh, normal[1] * boneEnds, normal[2] * boneEnds];
   },
   heelRaised(point, normal) {
     const [, down, forward] = LEG.toLocal(point);

@@ -27,19 +27,19 @@ const torso = loft(
 export const neck = (p: Vec3) => cone(p, [0, 147, -2.2], [0, 164, -0.7], 6.3, 5.3);
 
 function hips(p: Vec3) {
-  const buttock = ellipsoid(p, [7, 92.4, -4.6], [7.8, 9, 7]);
+  const buttock = ellipsoid(p, [7, 92.6, -4.4], [7.6, 8.8, 6.9]);
   const pouch = ellipsoid(p, [0, 90, 3.6], [6, 6.4, 5]);
   return blend(blend(torso(p), buttock, 2.6), pouch, 2);
 }
 
 function shoulderGirdle(p: Vec3) {
-  const trapezius = cone(p, [3, 153.4, -3.6], [16.5, 146, -2.2], 3.5, 3.3);
+  const trapezius = cone(p, [2.6, 153.6, -3.6], [16.5, 146, -2.2], 3.5, 3.3);
   const shoulderBlade = ellipsoid(p, [12, 140.4, -4.6], [8, 8, 4.8]);
   const collarbone = Math.min(
     cone(p, [2.4, 146.9, 4.1], [8.5, 147.7, 2.9], 1.05, 0.9),
     cone(p, [8.5, 147.7, 2.9], [15.5, 148.2, -0.4], 0.9, 0.9),
   );
-  const yoke = blend(blend(torso(p), neck(p), 2), blend(trapezius, shoulderBlade, 3), 2.2);
+  const yoke = blend(blend(torso(p), neck(p), 2), blend(trapezius, shoulderBlade, 3), 2.8);
   return blend(yoke, collarbone, 1.2);
 }
 
