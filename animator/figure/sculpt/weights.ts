@@ -91,7 +91,7 @@ function coreAt(p: Vec3): Vec3 {
   if (p[1] > 115 || inArm) {
     const [out, down, forward] = ARM.toLocal(p);
     const deep = between(inTrunk, ARM.toBind([0, down, 0]), smoothstep(0, 0.5, inArm));
-    const nearShoulder = smoothstep(5, 12, p[0]) * smoothstep(20, 8, down) * smoothstep(115, 125, p[1]);
+    const nearShoulder = smoothstep(5, 12, p[0]) * smoothstep(15, 5, down) * smoothstep(115, 125, p[1]);
     const inCrookOfElbow = smoothstep(8, 4, Math.abs(down - 30)) * smoothstep(-1.5, 1.5, forward);
     // A core near the skin lets it stretch flat across the armpit and crease cleanly at the elbow.
     return between(

@@ -28,7 +28,7 @@ export const JOINT_CORRECTIVES: JointCorrectives[] = [
     radius: 20,
     easing: 160,
     correctives: [
-      { drive: 'armDown', pose: { armRaise: 6 }, filler: (p) => ellipsoid(p, [19.6, 140.8, -1.5], [6.4, 7.6, 6.8]) },
+      { drive: 'armDown', pose: { armRaise: 6 }, filler: (p) => ellipsoid(p, [19.4, 139.8, -1.5], [6.4, 8.6, 6.8]) },
       {
         drive: 'armForward',
         pose: { armRaise: 88, armPlane: 100 },

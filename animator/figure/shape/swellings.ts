@@ -40,10 +40,9 @@ export const SWELLINGS: Partial<Record<Drive, (point: Vec3, normal: Vec3) => Vec
     return scaled(normal, hump(0, 12, out) * (hump(17.5, 10, down) * (biceps + triceps) + elbow));
   },
   kneeBent(point, normal) {
-    const [out, down, forward] = LEG.toLocal(point);
+    const [, down, forward] = LEG.toLocal(point);
     const boneEnds = (0.4 * hump(37.5, 6, down) + 1.1 * hump(47.5, 6.5, down)) * smoothstep(-3, 3, forward);
-    const pressedFlesh = 0.06 * out * hump(45, 24, down) * smoothstep(4, -4, forward);
-    return [normal[0] * boneEnds + pressedFlesh, normal[1] * boneEnds, normal[2] * boneEnds];
+    return scaled(normal, boneEnds);
   },
   heelRaised(point, normal) {
     const [, down, forward] = LEG.toLocal(point);

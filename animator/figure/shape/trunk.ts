@@ -33,7 +33,7 @@ function hips(p: Vec3) {
 }
 
 function shoulderGirdle(p: Vec3) {
-  const trapezius = cone(p, [2.6, 153.6, -3.6], [16.5, 146, -2.2], 3.5, 3.3);
+  const trapezius = cone(p, [2.6, 153.6, -3.6], [16.5, 146.2, -2.2], 3.5, 3.4);
   const shoulderBlade = ellipsoid(p, [12, 140.4, -4.6], [8, 8, 4.8]);
   const collarbone = Math.min(
     cone(p, [2.4, 146.9, 4.1], [8.5, 147.7, 2.9], 1.05, 0.9),
