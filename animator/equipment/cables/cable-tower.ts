@@ -50,7 +50,7 @@ function tower(from: readonly [number, number], toward: number, height: number, 
     { swivel: [0, height, 0], facing: FORWARD, over: height > 100 ? 1 : -1, ratio: 0.5 },
     attachment,
   );
-  const support = rail('tower rail', [21, 107, -4], [21, 137, -4]);
+  const support = rail('tower rail', [-21, 107, -4], [-21, 137, -4]);
   return placed('tower', { at: from, turn: toward }, stackLoaded(frame, stack, drive), { support });
 }
 

@@ -10,7 +10,7 @@ import type { BodyView } from '../prop';
 type TrunkAxes = (x: number, up: number, before: number) => Vector3;
 
 const PAD_X = 16;
-const ON_SHOULDERS = 57.4;
+const ON_SHOULDERS = 57.8;
 const ARM = ON_SHOULDERS + 9;
 
 /** Pads that rest on the shoulders, on arms from a carriage that is `root` in front of the trunk. */
@@ -20,7 +20,7 @@ export function shoulderYoke(at: TrunkAxes, root: number) {
   const arm = [at(PAD_X, ON_SHOULDERS, root), at(PAD_X, ARM, root), at(PAD_X, ARM, root < 0 ? 10 : -10)];
   return {
     pieces: pair(...pad(at(PAD_X, ON_SHOULDERS, -2), up.clone().negate(), 11, 22), ...beams(arm, { width: 4 })),
-    handle: guidedHandle('shoulder grips', slide(at(26, 50, 23), up), gripAxis),
+    handle: guidedHandle('shoulder grips', slide(at(24, 50, 29), up), gripAxis),
     /** A grip in each hand, on a horn from the yoke as `carried`. */
     grips: (body: BodyView, carried: Shift) =>
       bothSides((out, side) => {

@@ -6,7 +6,7 @@ import { placed, type Placement } from '../parts/placement';
 import { loadedSleeve } from '../parts/plates';
 import { seatWithGrips } from '../parts/seating';
 import { ACROSS, along, atX, beam, beams, between, box, framed, pitched, rod, type Point } from '../parts/solids';
-import { carry, guidedHandle, movingSurface, pair, slide } from '../parts/tracks';
+import { carry, movingSurface, pair, slide } from '../parts/tracks';
 import { pad } from '../parts/upholstery';
 import type { BodyView } from '../prop';
 import { shoulderYoke } from './shoulder-yoke';
@@ -107,7 +107,7 @@ export function hackSquat(options: Placement = {}) {
     {
       back: { ...plane('back pad', at(0, 0, -12), front), moves: true },
       plate: plane('foot plate', foot, normal),
-      handle: guidedHandle('shoulder grips', slide(yoke.grip, uphill), yoke.gripAxis),
+      handle: yoke.handle,
       foot: spot(foot),
       start: top,
       end: spot(at(0, -38, 0)),
