@@ -7,13 +7,19 @@ const SEEDED = { seed: 20, numRuns: 60 };
 
 const keyOf = (table) => `sinew.user.${table}`;
 const dataIn = (disk, table) => JSON.parse(disk[keyOf(table)]).data;
-const setAside = (disk) => Object.keys(disk).filter((key) => key.startsWith('sinew.set-aside.')).map((key) => disk[key]);
+const setAside = (disk) =>
+  Object.keys(disk)
+    .filter((key) => key.startsWith('sinew.set-aside.'))
+    .map((key) => disk[key]);
 const heart = (routineId) => ({ routineId, createdAt: '2026-03-01T08:00:00.000Z' });
 
 const CHANGES = {
   customTimes: (rows) => [...rows, { routineId: 'new', itemIndex: 0, refId: 'new', seconds: 15 }],
   favourites: (rows) => [...rows, heart('new')],
-  recentRuns: (rows) => [...rows, { id: 'new', routineId: 'new', finishedAt: '2026-03-01T08:00:00.000Z', completed: true }],
+  recentRuns: (rows) => [
+    ...rows,
+    { id: 'new', routineId: 'new', finishedAt: '2026-03-01T08:00:00.000Z', completed: true },
+  ],
   dailyAllowance: (day) => ({ date: '2026-03-01', freeUsedRoutineId: null, ...day, adUnlockedRoutineIds: ['new'] }),
   appPrefs: (prefs) => ({ ...prefs, sound: 'silent' }),
 };
@@ -21,7 +27,7 @@ const CHANGES = {
 /** A fresh start of the app on `disk`. Set `faults.read` or `faults.write` to make storage fail. */
 function start(disk, faults = {}) {
   jest.resetModules();
-  const storage = require('@react-native-async-storage/async-storage');
+  const storage = jest.requireMock('@react-native-async-storage/async-storage');
   storage.getItem = async (key) => {
     await faults.readDelay;
     if (faults.read) throw new Error('read failed');
@@ -31,7 +37,7 @@ function start(disk, faults = {}) {
     if (faults.write?.test(key)) throw new Error('write failed');
     disk[key] = text;
   };
-  const store = require('./user-store');
+  const store = jest.requireActual('./user-store');
   return { ...store, problem: () => store.useStorageProblem.getState().problem };
 }
 
@@ -91,7 +97,8 @@ describe.each(TABLES)('%s', (table) => {
     disk[keyOf(table)] = text;
     const app = await launch(disk);
     expect(app.problem()).toBe('damaged');
-    for (const other of TABLES.filter((name) => name !== table)) expect(app.readTable(other)).toEqual(dataIn(format1, other));
+    for (const other of TABLES.filter((name) => name !== table))
+      expect(app.readTable(other)).toEqual(dataIn(format1, other));
     expect((await launch(disk)).problem()).toBeNull();
     expect(setAside(disk)).toEqual([text]);
   });
@@ -149,21 +156,24 @@ test('when storage is slow and the midnight check fires first, nothing is writte
 
 test('whatever fails along the way, every change is there after storage recovers', () =>
   fc.assert(
-    fc.asyncProperty(fc.array(fc.record({ read: fc.boolean(), write: fc.constantFrom(/./, undefined), waits: fc.boolean() })), async (steps) => {
-      const disk = { ...format1 };
-      const faults = {};
-      const app = start(disk, faults);
-      void app.loadUserTables();
-      const added = steps.map((_, index) => heart(`routine-${index}`));
-      for (const [index, step] of steps.entries()) {
-        Object.assign(faults, step);
-        app.updateTable('favourites', (rows) => [...rows, added[index]]);
-        if (step.waits) await app.syncUserTables();
-      }
-      Object.assign(faults, { read: false, write: undefined });
-      await app.syncUserTables();
-      expect((await launch(disk)).readTable('favourites')).toEqual([...dataIn(format1, 'favourites'), ...added]);
-    }),
+    fc.asyncProperty(
+      fc.array(fc.record({ read: fc.boolean(), write: fc.constantFrom(/./, undefined), waits: fc.boolean() })),
+      async (steps) => {
+        const disk = { ...format1 };
+        const faults = {};
+        const app = start(disk, faults);
+        void app.loadUserTables();
+        const added = steps.map((_, index) => heart(`routine-${index}`));
+        for (const [index, step] of steps.entries()) {
+          Object.assign(faults, step);
+          app.updateTable('favourites', (rows) => [...rows, added[index]]);
+          if (step.waits) await app.syncUserTables();
+        }
+        Object.assign(faults, { read: false, write: undefined });
+        await app.syncUserTables();
+        expect((await launch(disk)).readTable('favourites')).toEqual([...dataIn(format1, 'favourites'), ...added]);
+      },
+    ),
     SEEDED,
   ));
 
