@@ -21,10 +21,9 @@ export const frames = content.bodyFrames.map(({ angleDeg, side, imageAsset, mask
 
 export type Frame = (typeof frames)[number];
 
-/** The frame that shows most of a muscle. */
+/** The frame that shows most of a muscle, or of its first sub-part. */
 export function bestFrameFor(muscleId: string): Frame {
-  const { bestAngleDeg } = bodyMasks;
-  return frames[frameAt(bestAngleDeg[muscleId] ?? SIDE_DEG.front)];
+  return frames[frameAt(bodyMasks.bestAngleDeg[coveredMuscleIds(muscleId)[0]])];
 }
 
 /** An SVG path round whatever a frame shows of a muscle, with its sub-parts. */

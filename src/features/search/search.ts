@@ -28,7 +28,7 @@ function documentsOf(entry: Entry) {
       match: { ...entry, matchedName },
       signatures: signaturesOf(words),
       name: unique(words.flatMap(termsOf)),
-      joined: unique([...pairs, asOneWord(words)]),
+      spellings: unique([...words, ...pairs, asOneWord(words)]),
       about: unique(termsIn(about.join(' '))),
     };
   });
@@ -49,7 +49,7 @@ const asTyped = (word: string): Query => ({
   combineWith: 'OR',
   queries: [
     { combineWith: 'AND', prefix: true, fields: ['name', 'about'], queries: termsOf(word) },
-    { combineWith: 'AND', prefix: true, fields: ['joined'], queries: [asOneWord([word])] },
+    { combineWith: 'AND', prefix: true, fields: ['spellings'], queries: [asOneWord([word])] },
     // Shorthand can also be the start of a word still being typed.
     ...(word.startsWith(termsOf(word)[0]) ? [] : [{ prefix: true, queries: [word] }]),
   ],
@@ -68,9 +68,9 @@ const mistyped = (word: string): Query => ({
 export function createSearch(entries: readonly Entry[]): (text: string) => Match[] {
   const documents = entries.flatMap(documentsOf).map((document, id) => ({ ...document, id }));
   const index = new MiniSearch({
-    fields: ['name', 'joined', 'about'],
+    fields: ['name', 'spellings', 'about'],
     tokenize: (terms) => terms.split(' '),
-    searchOptions: { boost: { name: 4, joined: 0.5, about: 1 } },
+    searchOptions: { boost: { name: 4, spellings: 0.5, about: 1 } },
   });
   index.addAll(documents);
 
