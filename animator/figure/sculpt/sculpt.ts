@@ -26,7 +26,7 @@ function creaseShade(surface: Surface, height: Float32Array) {
   const around = blur(surface, nearby, 90);
   return fieldOf(surface, (v) => {
     const sunk = 2.8 * Math.max(nearby[v] - height[v], 0) + 1.6 * (around[v] - height[v]);
-    return sunk > 0 ? mix(0.3, 1, Math.exp(-1.5 * sunk)) : 1 - 0.3 * Math.tanh(1.5 * sunk);
+    return sunk > 0 ? mix(0.24, 1, Math.exp(-1.6 * sunk)) : 1 - 0.22 * Math.tanh(1.5 * sunk);
   });
 }
 

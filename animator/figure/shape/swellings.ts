@@ -41,7 +41,7 @@ export const SWELLINGS: Partial<Record<Drive, (point: Vec3, normal: Vec3) => Vec
   },
   kneeBent(point, normal) {
     const [, down, forward] = LEG.toLocal(point);
-    const boneEnds = (0.4 * hump(37.5, 6, down) + 1.1 * hump(47.5, 6.5, down)) * smoothstep(-3, 3, forward);
+    const boneEnds = (0.3 * hump(37.5, 6, down) + hump(47.5, 6.5, down)) * smoothstep(-1.5, 3, forward);
     return scaled(normal, boneEnds);
   },
   heelRaised(point, normal) {

@@ -25,8 +25,8 @@ function tiledNoise(columns: number, rows: number) {
 }
 
 export function fibreTexture() {
-  const bundles = tiledNoise(44, 3);
-  const strands = tiledNoise(120, 6);
+  const bundles = tiledNoise(64, 2);
+  const strands = tiledNoise(140, 5);
   // Bundles are rounded, with a narrow crease wherever their noise crosses zero.
   const heightAt = (u: number, v: number) =>
     0.62 * (Math.hypot(bundles(u, v), 0.06) ** 0.6 - 0.56) + 0.2 * strands(u, v);

@@ -34,12 +34,12 @@ export const FLESH_FRAGMENT_GLSL = /* glsl */ `
   const vec3 KEY = normalize(vec3(-.52, .66, .54));
   const vec3 GLINT = normalize(KEY + vec3(0., 0., 1.));
   const vec3 FILL = normalize(vec3(.75, -.3, .55));
-  const vec3 TENDON = vec3(.67, .665, .66);
-  const vec3 MUSCLE = vec3(.53, .525, .53);
+  const vec3 TENDON = vec3(.76, .755, .75);
+  const vec3 MUSCLE = vec3(.64, .635, .64);
   const vec3 CLOTH = vec3(.085, .098, .125);
   const vec3 HAIR = vec3(.11, .11, .12);
-  const vec3 PRIMARY = vec3(.68, .024, .018);
-  const vec3 SECONDARY = vec3(.92, .32, .1);
+  const vec3 PRIMARY = vec3(.76, .024, .018);
+  const vec3 SECONDARY = vec3(.88, .42, .22);
 
   float past(float depth, float pixel) {
     return clamp(depth / pixel + .5, 0., 1.);
@@ -54,15 +54,15 @@ export const FLESH_FRAGMENT_GLSL = /* glsl */ `
     float lit = smoothstep(.36, .6, vLit.x) * (1. - waistband);
     float matt = max(clothed, hair);
 
-    vec2 fibre = (texture2D(fibres, vGrain.xy).rg - .5) * vGrain.z * mix(1. + .4 * lit, .7 * lit, clothed);
+    vec2 fibre = (texture2D(fibres, vGrain.xy).rg - .5) * vGrain.z * mix(1. + .8 * lit, .7 * lit, clothed);
     vec2 across = vec2(dFdx(vGrain.x), dFdy(vGrain.x));
     across *= inversesqrt(dot(across, across) + 1e-12);
-    vec3 facing = normalize(vNormal - vec3(across * fibre.y * .26, 0.));
+    vec3 facing = normalize(vNormal - vec3(across * fibre.y * .11, 0.));
 
     vec3 colour = mix(mix(TENDON, MUSCLE, vTone.x), HAIR, hair);
     colour = mix(colour, CLOTH * (1. + .7 * trim), clothed);
     vec3 glow = mix(SECONDARY, PRIMARY, smoothstep(.38, .62, vLit.y / (vLit.x + .001))) * (.78 + .27 * effort);
-    colour = mix(colour, glow * (1. - clothed * (.2 + .3 * trim)), lit) * (1. + .5 * fibre.x);
+    colour = mix(colour, glow * (1. - clothed * (.2 + .3 * trim)), lit) * (1. + .42 * fibre.x);
 
     float key = dot(facing, KEY) * .5 + .5;
     float edge = 1. - clamp(facing.z, 0., 1.);
@@ -70,7 +70,7 @@ export const FLESH_FRAGMENT_GLSL = /* glsl */ `
     float glint = max(dot(facing, GLINT), 0.);
     glint /= 22. - 21. * glint;
     float rim = edge * edge * edge * max(facing.x * .85 + facing.y * .4, 0.);
-    colour = colour * light * (1. - .55 * edge * edge) + (.2 - .175 * matt) * glint * glint * (1. - lit * vec3(0., .45, .55)) + .2 * rim;
+    colour = colour * light * (1. - .55 * edge * edge) + (.17 - .145 * matt) * glint * glint * (1. - lit * vec3(0., .45, .55)) + .2 * rim;
     gl_FragColor = vec4(sqrt(max(colour * vTone.y, 0.)), 1.);
   }
 `;
