@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { encode } from 'cbor-x';
 import { launch } from 'chrome-launcher';
 import { build } from 'esbuild';
+import { MeshoptEncoder } from 'meshoptimizer';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Figure } from '../figure/figure';
 import type { Stage } from './stage/stage';
@@ -58,6 +59,16 @@ function sender(socket: WebSocket) {
     });
 }
 
+/** The same triangles with neighbours together, so that most vertices are shaded only once. */
+async function inDrawingOrder(index: Uint32Array) {
+  await MeshoptEncoder.ready;
+  const renumbered = index.slice();
+  const [newNumbers] = MeshoptEncoder.reorderMesh(renumbered, true, false);
+  const oldNumbers = new Uint32Array(newNumbers.length);
+  newNumbers.forEach((vertex, old) => (oldNumbers[vertex] = old));
+  return renumbered.map((vertex) => oldNumbers[vertex]);
+}
+
 export async function openStudio(figure: Figure): Promise<Studio> {
   const server = await servePage();
   const path = `/${randomUUID()}`;
@@ -76,7 +87,7 @@ export async function openStudio(figure: Figure): Promise<Studio> {
     chromium.kill();
     server.close();
   };
-  await send(figure).catch((error: unknown) => {
+  await send({ ...figure, index: await inDrawingOrder(figure.index) }).catch((error: unknown) => {
     close();
     throw error;
   });

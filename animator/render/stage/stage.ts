@@ -6,6 +6,7 @@ import { FIELD_OF_VIEW, orientation, type Camera } from '../camera/camera';
 import type { Size } from '../look';
 import { isSolid, piecePatches, vertexAreas, type Patches } from '../patches';
 import type { Setting } from '../setting';
+import { backFaceCuller } from './back-faces';
 import { STAGE_RGB } from './colour';
 import { createEdgeFade } from './edge-fade';
 import { createFlesh } from './flesh';
@@ -13,7 +14,7 @@ import { createFloor } from './floor';
 import { labelledSkin } from './labels';
 import { placeOccluders } from './occlusion';
 import { createPieces } from './pieces';
-import { toYuv } from './yuv';
+import { toVideoFrame } from './yuv';
 
 const casters = (pieces: readonly Piece[]) =>
   pieces.filter((piece) => isSolid(piece) && piece.finish !== 'mat' && piece.finish !== 'wall').map(piecePatches);
@@ -38,6 +39,7 @@ export function createStage(figure: Figure) {
     normal: geometry.attributes.normal.array as Float32Array,
     area: vertexAreas(figure.position, figure.index),
   };
+  const cullFor = backFaceCuller(geometry);
   let fixedCasters: Patches[] = [];
 
   function draw(subject: Object3D, target: WebGLRenderTarget, camera: Camera, { width, height }: Size) {
@@ -45,6 +47,7 @@ export function createStage(figure: Figure) {
     lens.quaternion.copy(orientation(camera));
     lens.aspect = width / height;
     lens.updateProjectionMatrix();
+    cullFor(lens.position);
     target.setSize(width, height);
     renderer.setRenderTarget(target);
     if (subject === scene) renderer.setClearColor(STAGE_RGB, 1);
@@ -77,7 +80,7 @@ export function createStage(figure: Figure) {
     },
     picture: (camera: Camera, size: Size) => draw(scene, smooth, camera, size),
     /** The picture as the video encoder takes it. */
-    videoFrame: (camera: Camera, size: Size) => toYuv(draw(scene, smooth, camera, size), size),
+    videoFrame: (camera: Camera, size: Size) => toVideoFrame(draw(scene, exact, camera, size), size),
     /** The figure alone on nothing, with its colour multiplied by its alpha. */
     cutOut: (camera: Camera, size: Size) => draw(flesh.mesh, smooth, camera, size),
     /** The figure alone, with the label of the nearest vertex in each pixel's red. */
