@@ -174,26 +174,16 @@ export const sittingOnFloor = ({ kneesBent = false } = {}): Posture => ({
   },
 });
 
-/** The left shin is in front, and the hands rest on the knees. */
+/** The left shin is in front, each foot lies under the other leg, and the hands rest on the knees. */
 export const crossLegged = (): Posture => ({
   pose: {
-    ...{
-      y: 12,
-      lean: -4,
-      lowerFlex: 5,
-      hipFlex: 104,
-      hipOut: 46,
-      hipTurn: 66,
-      kneeL: 122,
-      kneeR: 142,
-      ankle: -28,
-      ankleSide: -10,
-    },
-    ...{ armRaise: 22, armPlane: 35, armTurn: 10, elbow: 50, pronate: 160 },
+    ...{ y: 11, lean: -3, lowerFlex: 3, hipFlex: 103, hipOut: 33, ankle: -42, ankleSide: -12 },
+    ...{ hipTurnL: 65, kneeL: 126, hipTurnR: 68, kneeR: 143 },
+    ...{ armRaise: 14, armPlane: 35, armTurn: 8, elbow: 65, pronate: 160 },
   },
   place: {
     pelvis: { on: floor, x: 0, z: 0 },
     instep: { on: floor },
-    hand: { on: skinOf('thigh', [-1, 0, 0.6], 13) },
+    hand: { on: skinOf('knee', [-1, 0, 0.6], -1) },
   },
 });
