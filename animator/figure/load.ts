@@ -19,6 +19,8 @@ const SOURCE_FILES = [
   'rig/hand-shapes.ts',
   'rig/kinematics.ts',
   'rig/limb-frames.ts',
+  'rig/maths.ts',
+  'rig/pose.ts',
   'rig/shoulder.ts',
   'rig/skeleton.ts',
 ];

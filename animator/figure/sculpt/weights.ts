@@ -106,11 +106,8 @@ function coreAt(p: Vec3): Vec3 {
 
 /** Fingers and toes are too far from their limb's axis to turn about it, so they turn about a point just under the skin. */
 function extremity(p: Vec3) {
-  return p[1] < 72
-    ? smoothstep(5, 10, p[2]) * smoothstep(20, 12, p[1])
-    : p[0] > 36
-      ? smoothstep(58, 60, ARM.toLocal(p)[1])
-      : 0;
+  if (p[1] < 72) return smoothstep(5, 10, p[2]) * smoothstep(20, 12, p[1]);
+  return armShare(p) * smoothstep(58, 60, ARM.toLocal(p)[1]);
 }
 
 export function skinWeights(surface: Surface, normal: Float32Array): SkinWeights {

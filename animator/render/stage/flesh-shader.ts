@@ -39,7 +39,7 @@ export const FLESH_FRAGMENT_GLSL = /* glsl */ `
   const vec3 CLOTH = vec3(.085, .098, .125);
   const vec3 HAIR = vec3(.11, .11, .12);
   const vec3 PRIMARY = vec3(.76, .024, .018);
-  const vec3 SECONDARY = vec3(.88, .42, .22);
+  const vec3 SECONDARY = vec3(.92, .36, .15);
 
   float past(float depth, float pixel) {
     return clamp(depth / pixel + .5, 0., 1.);
