@@ -2,15 +2,14 @@
 import { parseArgs } from 'node:util';
 import { check } from '../checks/check';
 import { loadFigure } from '../figure/load';
-import { ASSETS, hasMotion, loadMovement } from '../motion/library';
+import { hasMotion, loadMovement } from '../motion/library';
 import { perform } from '../motion/perform';
 import { describePose } from '../motion/describe-pose';
+import { assetsNamed } from './arguments';
 
 const { positionals, values } = parseArgs({ allowPositionals: true, options: { faults: { type: 'boolean' } } });
 const figure = await loadFigure('clip');
-const chosen = ASSETS.filter(hasMotion).filter((asset) =>
-  positionals.some((word) => asset === word || asset.split('/').includes(word)),
-);
+const chosen = assetsNamed(positionals).filter(hasMotion);
 for (const asset of chosen) {
   try {
     const performance = perform(await loadMovement(asset), figure);

@@ -74,7 +74,7 @@ await run(async () => {
   const refused = await renderMotions(values.force ? written : await staleAmong(written, manifest), jobs, manifest);
   prune(manifest, ASSETS);
 
-  if (unwritten.length) console.log(`${unwritten.length} without a motion: ${unwritten.join(' ')}`);
+  if (unwritten.length) console.log(`${unwritten.length} without a motion yet`);
   if (refused.length) console.log(`${refused.length} refused: ${refused.join(' ')}`);
   return !unwritten.length && !refused.length;
 });

@@ -46,7 +46,7 @@ async function review(studio: Studio, figure: Figure, asset: string, label: stri
 
   await studio.call('dress', settingOf(performance));
   const tiles: Tile[] = [];
-  for (const shot of sheetShots(performance, plan, layout.columns, layout.leastTiles)) {
+  for (const shot of sheetShots(performance, plan, layout)) {
     const lines = [tiles.length % layout.columns ? '' : label, blind ? '' : (shot.key ?? shot.note)];
     const pixels = await shoot(studio, 'picture', performance, shot, layout.tile);
     tiles.push({ pixels, caption: lines.filter(Boolean).join('\n') });
@@ -73,7 +73,7 @@ await run(async () => {
   const options = { layout, blind, view: values.view ? viewFrom(values.view) : undefined };
   const named = assetsNamed(positionals);
   const unwritten = named.filter((asset) => !hasMotion(asset));
-  if (unwritten.length) console.log(`${unwritten.length} without a motion: ${unwritten.join(' ')}`);
+  if (unwritten.length) console.log(`${unwritten.length} without a motion yet`);
   const assets = named.filter(hasMotion);
   if (!assets.length) return false;
   if (blind) shuffle(assets);

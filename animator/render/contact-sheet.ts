@@ -1,5 +1,6 @@
 import { FRAMES_PER_SECOND, type Performance } from '../motion/performance';
 import type { Direction } from './camera/camera';
+import { anotherSide } from './camera/directions';
 import type { Shot, ShotList } from './camera/shots';
 
 export interface CaptionedShot extends Shot {
@@ -21,22 +22,15 @@ function fillGaps(frames: readonly number[], end: number, count: number) {
   return chosen;
 }
 
-/** The three-quarter view that is furthest from the real cameras. */
-function otherSide(taken: readonly Direction[]): Direction {
-  const nearness = (around: number) =>
-    Math.max(...taken.map((real) => Math.cos(((around - real.around) * Math.PI) / 180)));
-  const options = [-40, 40, -125, 125];
-  return {
-    around: options.find((around) => nearness(around) < 0.3) ?? options.sort((a, b) => nearness(a) - nearness(b))[0],
-    above: 20,
-  };
-}
-
 /**
  * Whole rows of shots that tell a motion: every key and some in-betweens from its main camera, then the peak from its
  * form camera, if it has one, and from another side.
  */
-export function sheetShots({ keys, peak, kind }: Performance, plan: ShotList, columns: number, least: number) {
+export function sheetShots(
+  { keys, peak, kind, views }: Performance,
+  plan: ShotList,
+  { columns, leastTiles }: { columns: number; leastTiles: number },
+) {
   const form = plan.clips.find(({ name }) => name === 'form');
   const firstSeen = new Map<number, CaptionedShot>();
   for (const { name, shots } of plan.clips.filter((clip) => clip !== form)) {
@@ -48,12 +42,14 @@ export function sheetShots({ keys, peak, kind }: Performance, plan: ShotList, co
   }
   const timeline = [...firstSeen.values()];
 
-  const aside = otherSide(plan.form ? [plan.main, plan.form] : [plan.main]);
+  const aside = anotherSide(plan.subject, plan.form ? [plan.main, plan.form] : [plan.main]);
   const extras: CaptionedShot[] = [
     ...(form ? [{ moment: peak, camera: form.shots[0].camera, note: 'form' }] : []),
-    ...(kind === 'flow' ? [] : [{ ...plan.peakFrom(aside), note: `not filmed: ${describe(aside)}` }]),
+    ...(kind === 'flow'
+      ? []
+      : [{ ...plan.peakFrom({ ...views.main, ...aside }), note: `not filmed: ${describe(aside)}` }]),
   ];
   const keyFrames = timeline.flatMap(({ key }, i) => (key || i === 0 ? [i] : []));
-  const count = Math.max(least, Math.ceil((keyFrames.length + extras.length) / columns) * columns) - extras.length;
+  const count = Math.max(leastTiles, Math.ceil((keyFrames.length + extras.length) / columns) * columns) - extras.length;
   return [...fillGaps(keyFrames, timeline.length - 1, count).map((frame) => timeline[frame]), ...extras];
 }

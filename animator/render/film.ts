@@ -12,6 +12,9 @@ import type { Studio } from './studio';
 const POSTER = square(720);
 const THUMBNAIL = square(288);
 const COVER = { width: 960, height: 600 };
+const CRF = 27;
+/** A hold is looked at longest and hardly moves, so a finer picture costs little. */
+const HOLD_CRF = 24;
 /** Pictures kept for a later showing, at 1.75 MB each. */
 const MOST_KEPT = 300;
 
@@ -63,7 +66,8 @@ export async function film(studio: Studio, asset: string, performance: Performan
   const files = new Map<string, Buffer>();
   const seekSec = performance.cues.map(({ atSec }) => atSec);
   for (const { name, shots } of plan.clips) {
-    files.set(videoFile(asset, name), await encode(framesOf(shots), seekSec));
+    const encoding = { frameCount: shots.length, crf: name === 'hold' ? HOLD_CRF : CRF, seekSec };
+    files.set(videoFile(asset, name), await encode(framesOf(shots), encoding));
     files.set(posterFile(asset, name), await still(shots[0], POSTER));
   }
   files.set(thumbnailFile(asset), await peak(THUMBNAIL));

@@ -27,7 +27,7 @@ export async function saveStills(
   const tiles: Tile[] = [];
   await withStudio(figure, async (studio) => {
     for (const { frame, view = {}, lit = [], fixedPieces = [], caption } of stills) {
-      const action = actionOf(samplesOf(figure), [frame], fixedPieces, view.focus);
+      const action = actionOf(samplesOf(figure), [frame], fixedPieces, view);
       const camera = frameOn(action, { around: view.around ?? 35, above: view.above ?? 10 });
       await studio.call('dress', settingFor([frame], lit, fixedPieces));
       await studio.call('pose', frame);

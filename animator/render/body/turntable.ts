@@ -37,7 +37,7 @@ function standingFrame(): Frame {
 function cameraRound(figure: Figure, { stance }: Frame) {
   const { position } = samplesOf(figure).posed(stance);
   const turned = catalogue.bodyFrames.map(
-    ({ angleDeg }) => new BufferAttribute(position.slice(), 3).applyMatrix4(turnBy(angleDeg)).array,
+    ({ angleDeg }) => new BufferAttribute(position.slice(), 3).applyMatrix4(turnBy(angleDeg)).array as Float32Array,
   );
   const front = frameOn(turned, { around: 0, above: 2 }, SHARP.width / SHARP.height, FILL);
   return (angle: number): Camera => ({

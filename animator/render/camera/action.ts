@@ -1,11 +1,16 @@
 import { Vector3 } from 'three';
 import type { Piece } from '../../equipment/prop';
-import type { Frame } from '../../motion/performance';
+import type { Frame, View } from '../../motion/performance';
 import { bodyView } from '../../rig/body-view';
 import { BODY_BONES, BONE, BONES, SIDES, type BoneName } from '../../rig/skeleton';
 import { piecePatches } from '../patches';
 import type { Cloud } from './camera';
 import type { Samples } from './samples';
+
+export interface Framing extends View {
+  /** With a `focus`, keeps the moving framed pieces whole all the same. */
+  withLoad?: boolean;
+}
 
 /** A close view of a hand keeps what is this near its grip, such as a dumbbell. */
 const HELD_REACH = 22;
@@ -19,7 +24,7 @@ export function samplesOn({ figure, vertices }: Samples, bones?: readonly BoneNa
   return vertices.map((vertex) => chosen[figure.bone[vertex]]);
 }
 
-export function pointsWhere(position: Float32Array, keep: (point: number) => boolean) {
+function pointsWhere(position: Float32Array, keep: (point: number) => boolean) {
   const kept: number[] = [];
   for (let i = 0; i < position.length; i += 3)
     if (keep(i / 3)) kept.push(position[i], position[i + 1], position[i + 2]);
@@ -34,7 +39,7 @@ export function actionOf(
   samples: Samples,
   frames: readonly Frame[],
   fixedPieces: readonly Piece[],
-  focus?: readonly BoneName[],
+  { focus, withLoad }: Framing,
 ): Cloud[] {
   if (!focus) {
     const moving = frames.flatMap(({ stance, pieces }) => [samples.posed(stance).position, ...framedClouds(pieces)]);
@@ -46,7 +51,9 @@ export function actionOf(
   return frames.flatMap(({ stance, pieces }) => {
     const grips = hands.map((side) => bodyView(stance.bones).grip(side).point);
     const held = framedClouds(pieces).map((cloud) =>
-      pointsWhere(cloud, (i) => grips.some((grip) => grip.distanceTo(point.fromArray(cloud, 3 * i)) < HELD_REACH)),
+      withLoad
+        ? cloud
+        : pointsWhere(cloud, (i) => grips.some((grip) => grip.distanceTo(point.fromArray(cloud, 3 * i)) < HELD_REACH)),
     );
     return [pointsWhere(samples.posed(stance).position, (i) => focused[i]), ...held];
   });

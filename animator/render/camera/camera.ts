@@ -12,7 +12,7 @@ export interface Camera extends Direction {
 }
 
 /** Points as x, y, z, x, y, z and so on. */
-export type Cloud = ArrayLike<number>;
+export type Cloud = Float32Array;
 
 /** Degrees from the picture's top to its bottom. A long lens keeps the body's proportions. */
 export const FIELD_OF_VIEW = 20;

@@ -2,10 +2,10 @@ import { Vector3 } from 'three';
 import { distanceTo } from '../../equipment/distance';
 import type { Piece } from '../../equipment/prop';
 import type { Figure } from '../../figure/figure';
-import type { Performance, View } from '../../motion/performance';
+import type { Performance } from '../../motion/performance';
 import { actionOf, samplesOn } from './action';
-import { frameOn, reachOf, type Direction } from './camera';
-import { chooseDirections, enoughMuscle } from './directions';
+import { frameOn, reachOf } from './camera';
+import { chooseDirections, enoughMuscle, type Angle } from './directions';
 import { look, type Subject } from './sight';
 
 /** Skin is covered if it faces the floor or a pad from this near, in centimetres. */
@@ -13,24 +13,24 @@ const FLOOR_REACH = 25;
 const PAD_REACH = 6;
 const COVERED_SHARE = 0.4;
 
-function shows(subject: Subject, direction: Direction, { focus }: View = {}) {
+function shows(subject: Subject, angle: Angle) {
   const { samples, glimpses } = subject;
   let inPicture = samplesOn(samples);
-  if (focus) {
+  if (angle.focus) {
     const camera = frameOn(
       actionOf(
         samples,
         glimpses.map(({ frame }) => frame),
         [],
-        focus,
+        angle,
       ),
-      direction,
+      angle,
     );
     inPicture = inPicture.map(
       (_, i) => subject.primary[i] && reachOf(glimpses[0].skin.position.subarray(3 * i, 3 * i + 3), camera) <= 1,
     );
   }
-  return look(subject, direction, inPicture).some(({ muscle }) => muscle >= enoughMuscle(subject));
+  return look(subject, angle, inPicture).some(({ muscle }) => muscle >= enoughMuscle(subject));
 }
 
 function isCovered({ glimpses: [{ frame, skin }], primary }: Subject, fixedPieces: readonly Piece[]) {
@@ -49,9 +49,9 @@ function isCovered({ glimpses: [{ frame, skin }], primary }: Subject, fixedPiece
 
 /** A fault if no camera shows a primary muscle, unless the floor or a pad covers it. It needs no browser. */
 export function checkMuscleInView(performance: Performance, figure: Figure): string[] {
-  const { views, lit, fixedPieces } = performance;
+  const { lit, fixedPieces } = performance;
   const { subject, main, form } = chooseDirections(performance, figure);
-  const shown = shows(subject, main, views.main) || (form && shows(subject, form, views.form));
+  const shown = shows(subject, main) || (form && shows(subject, form));
   if (shown || isCovered(subject, fixedPieces)) return [];
   const names = lit.filter(({ role }) => role === 'primary').map(({ muscleId }) => muscleId);
   return [`No view shows a primary muscle (${names.join(', ')}): change or remove the motion's view.`];

@@ -61,6 +61,8 @@ export function readPosture({ bones }: Stance, focus?: readonly BoneName[]) {
     bends: total(bends, (bend) => Math.abs(bend.dot(back))) / (total(bends, (bend) => bend.length()) + SLIGHT_BENDS),
     /** From −1 behind the figure to 1 before its face. */
     front: front.dot(back),
+    /** 1 along the trunk from beyond the head, and 2 if that shows the face upside down. */
+    crown: smoothstep(0.4, 0.9, -seat.dot(back)) * (1 + Math.max(front.y, 0)),
     /** 1 when the camera looks up between the legs. */
     crotch: Math.max(smoothstep(0.35, 0.85, seat.dot(back)), smoothstep(0.62, 0.95, groin.dot(back))),
   });

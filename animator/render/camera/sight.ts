@@ -1,10 +1,10 @@
 // What can be seen from a direction, measured on the sample vertices with a coarse depth buffer.
-import { Vector3 } from 'three';
+import type { Vector3 } from 'three';
 import type { Piece } from '../../equipment/prop';
 import type { Frame, Performance } from '../../motion/performance';
+import { bodyView } from '../../rig/body-view';
 import { MIRROR } from '../../rig/skeleton';
 import { isSolid, piecePatches, type Patches } from '../patches';
-import { pointsWhere } from './action';
 import { axesOf, type Cloud, type Direction } from './camera';
 import { cubeOf, type Samples } from './samples';
 
@@ -14,14 +14,14 @@ export interface Glimpse {
   /** The weights of a motion's glimpses sum to 1. */
   weight: number;
   skin: Patches;
-  blockers: Cloud[];
+  blockers: Cloud;
 }
 
 export interface Subject {
   samples: Samples;
   /** The peak comes first. */
   glimpses: Glimpse[];
-  fixedBlockers: Cloud[];
+  fixedBlockers: Cloud;
   /** Whether each sample is on a lit primary muscle. */
   primary: boolean[];
 }
@@ -42,10 +42,15 @@ const SAME_SURFACE = 7;
 
 function blockersOf(pieces: readonly Piece[]) {
   const taken = new Set<number>();
-  return pieces
-    .filter((piece) => isSolid(piece) && piece.finish !== 'mat')
-    .map(piecePatches)
-    .map(({ position }) => pointsWhere(position, (i) => taken.size < taken.add(cubeOf(position, i)).size));
+  const points: number[] = [];
+  for (const { position } of pieces.filter((piece) => isSolid(piece) && piece.finish !== 'mat').map(piecePatches)) {
+    for (let i = 0; i < position.length / 3; i++) {
+      const cube = cubeOf(position, i);
+      if (!taken.has(cube)) points.push(position[3 * i], position[3 * i + 1], position[3 * i + 2]);
+      taken.add(cube);
+    }
+  }
+  return new Float32Array(points);
 }
 
 export function subjectOf(performance: Performance, samples: Samples): Subject {
@@ -73,47 +78,55 @@ export function subjectOf(performance: Performance, samples: Samples): Subject {
 
 const [fixedDepths, propDepths, skinDepths] = [0, 1, 2].map(() => new Float32Array(CELLS * CELLS));
 
+/** Draws points into a depth buffer through `m`, whose rows give column, row and depth, and notes each one's cell. */
+function cover(depths: Float32Array, cloud: Cloud, m: Float64Array, cells?: Uint16Array) {
+  for (let i = 0, at = 0; at < cloud.length; i++, at += 3) {
+    const column = m[0] * cloud[at] + m[1] * cloud[at + 1] + m[2] * cloud[at + 2] + m[3];
+    const row = m[4] * cloud[at] + m[5] * cloud[at + 1] + m[6] * cloud[at + 2] + m[7];
+    if (column < 0 || row < 0 || column >= CELLS || row >= CELLS) continue;
+    const depth = m[8] * cloud[at] + m[9] * cloud[at + 1] + m[10] * cloud[at + 2];
+    const cell = (row | 0) * CELLS + (column | 0);
+    if (depth > depths[cell]) depths[cell] = depth;
+    if (cells) cells[i] = cell;
+  }
+}
+
+function tally(
+  { position, normal, area }: Patches,
+  cells: Uint16Array,
+  { x, y, z }: Vector3,
+  primary: readonly boolean[],
+  counted: readonly boolean[],
+): Sight {
+  let [muscle, skin, hidden] = [0, 0, 0];
+  for (let i = 0, at = 0; i < area.length; i++, at += 3) {
+    const seen = area[i] * (x * normal[at] + y * normal[at + 1] + z * normal[at + 2]);
+    if (seen <= 0 || !counted[i]) continue;
+    const front = x * position[at] + y * position[at + 1] + z * position[at + 2] + SAME_SURFACE;
+    if (skinDepths[cells[i]] > front) continue;
+    if (propDepths[cells[i]] > front) {
+      hidden += seen;
+    } else {
+      skin += seen;
+      if (primary[i]) muscle += seen;
+    }
+  }
+  return { muscle, skin, hidden };
+}
+
 /** One sight for each glimpse, of the samples that are `counted`. */
 export function look({ glimpses, fixedBlockers, primary }: Subject, direction: Direction, counted: readonly boolean[]) {
   const { right, up, back } = axesOf(direction);
-  const hips = new Vector3().fromArray(glimpses[0].frame.stance.bones, 4);
-  const [left, bottom] = [right, up].map((axis) => hips.dot(axis) - (CELL * CELLS) / 2);
-  const along = ({ x, y, z }: Vector3, cloud: Cloud, at: number) =>
-    x * cloud[at] + y * cloud[at + 1] + z * cloud[at + 2];
+  const hips = bodyView(glimpses[0].frame.stance.bones).joint('pelvis');
+  const inCells = (axis: Vector3) => [...axis.divideScalar(CELL), CELLS / 2 - hips.dot(axis)];
+  const projection = Float64Array.of(...inCells(right), ...inCells(up), ...back);
+  const cells = new Uint16Array(primary.length);
 
-  function cellOf(cloud: Cloud, at: number) {
-    const column = Math.floor((along(right, cloud, at) - left) / CELL);
-    const row = Math.floor((along(up, cloud, at) - bottom) / CELL);
-    return column < 0 || row < 0 || column >= CELLS || row >= CELLS ? 0 : row * CELLS + column;
-  }
-
-  function cover(depths: Float32Array, cloud: Cloud) {
-    for (let at = 0; at < cloud.length; at += 3) {
-      const cell = cellOf(cloud, at);
-      depths[cell] = Math.max(depths[cell], along(back, cloud, at));
-    }
-  }
-
-  fixedDepths.fill(-Infinity);
-  for (const cloud of fixedBlockers) cover(fixedDepths, cloud);
-  return glimpses.map(({ skin: { position, normal, area }, blockers }): Sight => {
+  cover(fixedDepths.fill(-Infinity), fixedBlockers, projection);
+  return glimpses.map(({ skin, blockers }) => {
     propDepths.set(fixedDepths);
-    for (const cloud of blockers) cover(propDepths, cloud);
-    cover(skinDepths.fill(-Infinity), position);
-    let [muscle, skin, hidden] = [0, 0, 0];
-    for (let i = 0; i < area.length; i++) {
-      const seen = area[i] * along(back, normal, 3 * i);
-      if (seen <= 0 || !counted[i]) continue;
-      const cell = cellOf(position, 3 * i);
-      const front = along(back, position, 3 * i) + SAME_SURFACE;
-      if (skinDepths[cell] > front) continue;
-      if (propDepths[cell] > front) {
-        hidden += seen;
-      } else {
-        skin += seen;
-        if (primary[i]) muscle += seen;
-      }
-    }
-    return { muscle, skin, hidden };
+    cover(propDepths, blockers, projection);
+    cover(skinDepths.fill(-Infinity), skin.position, projection, cells);
+    return tally(skin, cells, back, primary, counted);
   });
 }

@@ -17,7 +17,7 @@ interface Look {
 export const FINISHES: Record<Finish, Look> = {
   steel: { colour: '#c3c8d0', gloss: 0.55, metal: 0.8, spacing: 8 },
   frame: { colour: '#7d828c', gloss: 0.12, metal: 0.15, spacing: 12 },
-  iron: { colour: '#50535b', gloss: 0.13, metal: 0.2, spacing: 12 },
+  iron: { colour: '#585b64', gloss: 0.13, metal: 0.2, spacing: 12 },
   pad: { colour: '#5f5d5e', gloss: 0.05, spacing: 3 },
   rubber: { colour: '#46484f', gloss: 0.04, spacing: 4 },
   cable: { colour: '#a4a9b2', gloss: 0.1, spacing: 300 },
@@ -63,7 +63,8 @@ const fragmentShader = /* glsl */ `
     vec3 n = normalize(viewNormal);
     float key = max(dot(n, KEY) * .75 + .25, 0.);
     float matt = .27 + .95 * key * key + .2 * max(dot(n, vec3(.85, 0., .53)), 0.) + .1 * n.y;
-    float mirrored = .2 + .95 * smoothstep(-.25, .55, 2. * n.z * (n.y - .45 * n.x));
+    float skyward = 2. * n.z * (n.y - .45 * n.x);
+    float mirrored = .07 + .95 * smoothstep(0., .6, skyward) + .2 * max(-skyward, 0.);
     float highlight = max(dot(n, HALFWAY), 0.);
     highlight /= 14. - 13. * highlight;
     float rim = 1. - abs(n.z);

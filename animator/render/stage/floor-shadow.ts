@@ -12,7 +12,7 @@ const CELL = SHADOW_SPAN / SHADOW_CELLS;
 /** The height at which a shadow is twice as blurred as at the floor. */
 const SOFTENING_HEIGHT = 5;
 /** How dark a fully covered cell is at each level. */
-const DEPTHS = [3.4, 2.8, 1.9, 1.25, 0.8];
+const DEPTHS = [3.8, 3, 1.8, 1, 0.45];
 
 const grids = Array.from({ length: LEVELS }, (_, level) => new Float32Array((SHADOW_CELLS >> level) ** 2));
 const spare = new Float32Array(SHADOW_CELLS ** 2);

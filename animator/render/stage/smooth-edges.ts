@@ -41,7 +41,13 @@ export function smoothEdges(luma: Uint8Array, width: number, target: Uint8Array)
   const row = width >> 2;
   for (let four = row + 1; four < fours.length - row - 1; four++) {
     const here = fours[four];
-    if (here === fours[four - 1] && here === fours[four + 1] && here === fours[four - row] && here === fours[four + row]) continue;
+    if (
+      here === fours[four - 1] &&
+      here === fours[four + 1] &&
+      here === fours[four - row] &&
+      here === fours[four + row]
+    )
+      continue;
     for (let at = 4 * four; at < 4 * four + 4; at++) {
       const twice = 2 * luma[at];
       const isEdge =

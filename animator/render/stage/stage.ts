@@ -11,6 +11,7 @@ import { STAGE_RGB } from './colour';
 import { createEdgeFade } from './edge-fade';
 import { createFlesh } from './flesh';
 import { createFloor } from './floor';
+import { halve } from './halve';
 import { labelledSkin } from './labels';
 import { placeOccluders } from './occlusion';
 import { createPieces } from './pieces';
@@ -22,8 +23,7 @@ const casters = (pieces: readonly Piece[]) =>
 /** Pictures come back as RGBA with the bottom row first, unless a method says otherwise. */
 export function createStage(figure: Figure) {
   const renderer = new WebGLRenderer();
-  const smooth = new WebGLRenderTarget(1, 1, { samples: 4, resolveDepthBuffer: false });
-  const exact = new WebGLRenderTarget();
+  const target = new WebGLRenderTarget();
   const lens = new PerspectiveCamera(FIELD_OF_VIEW, 1, 20, 2500);
   let pixels = new Uint8Array();
 
@@ -42,7 +42,7 @@ export function createStage(figure: Figure) {
   const cullFor = backFaceCuller(geometry);
   let fixedCasters: Patches[] = [];
 
-  function draw(subject: Object3D, target: WebGLRenderTarget, camera: Camera, { width, height }: Size) {
+  function draw(subject: Object3D, camera: Camera, { width, height }: Size) {
     lens.position.set(...camera.position);
     lens.quaternion.copy(orientation(camera));
     lens.aspect = width / height;
@@ -58,6 +58,9 @@ export function createStage(figure: Figure) {
     if (renderer.getContext().isContextLost()) throw new Error('Chromium lost its WebGL context');
     return pixels;
   }
+
+  const drawFinely = (subject: Object3D, camera: Camera, size: Size) =>
+    halve(draw(subject, camera, { width: 2 * size.width, height: 2 * size.height }), size);
 
   renderer.debug.onShaderError = (gl, program, ...shaders) => {
     throw new Error(
@@ -78,14 +81,13 @@ export function createStage(figure: Figure) {
       moving.show(pieces);
       floor.shade([skin, ...fixedCasters, ...casters(pieces)]);
     },
-    picture: (camera: Camera, size: Size) => draw(scene, smooth, camera, size),
+    picture: (camera: Camera, size: Size) => drawFinely(scene, camera, size),
     /** The picture as the video encoder takes it. */
-    videoFrame: (camera: Camera, size: Size) => toVideoFrame(draw(scene, exact, camera, size), size),
+    videoFrame: (camera: Camera, size: Size) => toVideoFrame(draw(scene, camera, size), size),
     /** The figure alone on nothing, with its colour multiplied by its alpha. */
-    cutOut: (camera: Camera, size: Size) => draw(flesh.mesh, smooth, camera, size),
+    cutOut: (camera: Camera, size: Size) => drawFinely(flesh.mesh, camera, size),
     /** The figure alone, with the label of the nearest vertex in each pixel's red. */
-    labels: (camera: Camera, size: Size, labels: Uint8Array) =>
-      draw(labelledSkin(geometry, labels), exact, camera, size),
+    labels: (camera: Camera, size: Size, labels: Uint8Array) => draw(labelledSkin(geometry, labels), camera, size),
   };
 }
 

@@ -5,7 +5,15 @@ const lumaOf = (pixel: number) =>
   (11966 * (pixel & 255) + 40254 * ((pixel >> 8) & 255) + 4064 * ((pixel >> 16) & 255) + 0x108000) >> 16;
 
 /** Converts the four pixels whose top left one is at `from`. */
-function convertBlock(pixels: Int32Array, from: number, width: number, luma: Uint8Array, to: number, yuv: Uint8Array, block: number) {
+function convertBlock(
+  pixels: Int32Array,
+  from: number,
+  width: number,
+  luma: Uint8Array,
+  to: number,
+  yuv: Uint8Array,
+  block: number,
+) {
   const a = pixels[from];
   const b = pixels[from + 1];
   const c = pixels[from - width];
@@ -44,7 +52,10 @@ export function toVideoFrame(rgba: Uint8Array, { width, height }: Size) {
     let from = (height - 1 - row) * width;
     for (let to = row * width, end = to + width; to < end; to += 2, from += 2, block++) {
       const differs =
-        (pixels[from] ^ corner) | (pixels[from + 1] ^ corner) | (pixels[from - width] ^ corner) | (pixels[from - width + 1] ^ corner);
+        (pixels[from] ^ corner) |
+        (pixels[from + 1] ^ corner) |
+        (pixels[from - width] ^ corner) |
+        (pixels[from - width + 1] ^ corner);
       if (differs) convertBlock(pixels, from, width, luma, to, yuv, block);
     }
   }
