@@ -56,7 +56,7 @@ test('Equipment filter', async ({ app, page }) => {
   await expect(rows(page)).toHaveText(withDumbbells.map(() => /(Primary|Secondary)Dumbbell/));
   await app.expectAccessible();
 
-  await app.button('Clear').click();
+  await app.button('Clear filter').click();
   await expect(app.screen.getByText(`${all.length} exercises`)).toBeVisible();
   await expect.poll(async () => (await rowLabels(page)).slice(0, 6)).toEqual(firstRows);
 });

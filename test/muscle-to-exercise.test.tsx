@@ -10,7 +10,7 @@ import { pointOn } from './support/body';
 
 const STAGE = { x: 0, y: 0, width: 266, height: 640 };
 
-const body = () => screen.getByRole('slider', { name: 'Turn the body' });
+const body = () => screen.getByRole('adjustable', { name: 'Turn the body' });
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 jest.useFakeTimers();

@@ -11,8 +11,6 @@ export interface ClipViewProps {
   clip: Clip;
   /** Plays once before `clip`, which is loaded meanwhile so that the join is seamless. */
   entry?: Clip;
-  /** What `clip` will be next, so that it can be loaded beforehand. */
-  next?: { clip: Clip; mirrored: boolean };
   /** What a screen reader says of it. */
   label: string;
   /** Whether `clip` repeats, as it does by default, or rests on its last frame. */
@@ -26,8 +24,6 @@ export interface ClipViewProps {
   onTime?: (seconds: number) => void;
   /** `clip` has played through. A looping clip never ends. */
   onEnd?: () => void;
-  /** `clip` cannot be played, so its poster stays. */
-  onError?: () => void;
   /** A square of its parent's width, unless this gives it another size. */
   style?: StyleProp<ViewStyle>;
 }
@@ -52,7 +48,6 @@ function layerOf(part: 'entry' | 'main', clip: Clip, mirrored: boolean): Layer {
 export function ClipView({
   clip,
   entry,
-  next,
   label,
   loop = true,
   mirrored = false,
@@ -61,7 +56,6 @@ export function ClipView({
   seek = FROM_START,
   onTime,
   onEnd,
-  onError,
   style = SQUARE,
 }: ClipViewProps) {
   const focused = useIsFocused();
@@ -76,8 +70,7 @@ export function ClipView({
 
   const current = entryLayer && enteredTake !== take && seek.toSec < entrySec ? entryLayer : mainLayer;
   const [onScreen, setOnScreen] = useState<Layer>();
-  const following = current === entryLayer ? mainLayer : next && layerOf('main', next.clip, next.mirrored);
-  const beneath = onScreen?.key === current.key ? following : onScreen;
+  const beneath = onScreen?.key === current.key ? mainLayer : onScreen;
   const layers = beneath && beneath.key !== current.key ? [beneath, current] : [current];
   // A browser stops a video that moves in the tree, so the order is fixed and zIndex does the stacking.
   layers.sort((a, b) => (a.key < b.key ? -1 : 1));
@@ -90,7 +83,6 @@ export function ClipView({
       seek: { id: seek.id, toSec: Math.max(0, seek.toSec - entrySec) },
       onTime: onTime && ((seconds: number) => onTime(entrySec + seconds)),
       onEnd,
-      onError,
     };
   }
 

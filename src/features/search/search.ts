@@ -45,13 +45,12 @@ function readingsOf(words: string[]): string[][] {
   return [meaningful.length > 0 ? meaningful : words, ...closedUp];
 }
 
+/** A word matches what it means, or the start of a longer word. */
 const asTyped = (word: string): Query => ({
   combineWith: 'OR',
   queries: [
-    { combineWith: 'AND', prefix: true, fields: ['name', 'about'], queries: termsOf(word) },
-    { combineWith: 'AND', prefix: true, fields: ['spellings'], queries: [asOneWord([word])] },
-    // Shorthand can also be the start of a word still being typed.
-    ...(word.startsWith(termsOf(word)[0]) ? [] : [{ prefix: true, queries: [word] }]),
+    { combineWith: 'AND', queries: termsOf(word) },
+    { prefix: true, queries: [word] },
   ],
 });
 

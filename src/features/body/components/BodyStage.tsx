@@ -1,44 +1,20 @@
 import { useState } from 'react';
-import { PixelRatio, Platform, View, type LayoutRectangle, type ViewProps } from 'react-native';
+import { PixelRatio, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
-import { BODY_ASPECT, frames, SIDE_DEG, type Frame } from '../frames';
+import { BODY_ASPECT, frames } from '../frames';
 import { useTurnGesture } from '../hooks/use-turn-gesture';
 import type { Turntable } from '../hooks/use-turntable';
 import { muscleAt, type Point } from '../mask';
-import { FRAME_DEG } from '../turning';
+import { asSlider } from './as-slider';
 import { Spotlight } from './Spotlight';
 import { TurningFigure } from './TurningFigure';
 
 const STEP_DEG = 30;
 const TAP_REACH_POINTS = 6;
-const KEY_STEPS: Record<string, number | undefined> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
-
-/** Props that let a screen reader or a keyboard turn the body as it would move a slider. */
-function asSlider({ angleDeg, side }: Frame, step: (direction: number) => void) {
-  const onKeyDown = (event: KeyboardEvent) => {
-    const direction = KEY_STEPS[event.key];
-    if (!direction) return;
-    event.preventDefault();
-    step(direction);
-  };
-  const view = side === 'front' ? 'Front view' : 'Back view';
-  return {
-    accessible: true,
-    role: 'slider',
-    'aria-label': 'Turn the body',
-    'aria-valuemin': 0,
-    'aria-valuemax': 360 - FRAME_DEG,
-    'aria-valuenow': angleDeg,
-    'aria-valuetext': angleDeg === SIDE_DEG[side] ? view : `${view}, at ${angleDeg} degrees`,
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: ({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1),
-    ...Platform.select({ web: { tabIndex: 0 as const, onKeyDown } }),
-  } satisfies ViewProps;
-}
 
 interface BodyStageProps {
   turntable: Turntable;

@@ -17,7 +17,9 @@ interface CellProps {
 
 const Cell = memo(function Cell({ index, height, small, sharp, onDrawn }: CellProps) {
   const [sharpDrawn, setSharpDrawn] = useState(false);
-  if (sharpDrawn && !sharp) setSharpDrawn(false);
+  const [smallDrawn, setSmallDrawn] = useState(false);
+  // A sharp picture stays until the small one can take its place.
+  if (sharpDrawn && smallDrawn && !sharp) setSharpDrawn(false);
   return (
     <View style={{ height }}>
       {small && (
@@ -26,10 +28,13 @@ const Cell = memo(function Cell({ index, height, small, sharp, onDrawn }: CellPr
           source={frames[index].small}
           // The pictures are cut out, so the small one's soft edge would show round the sharp one.
           style={[StyleSheet.absoluteFill, { opacity: sharpDrawn ? 0 : 1 }]}
-          onDisplay={() => onDrawn(index)}
+          onDisplay={() => {
+            setSmallDrawn(true);
+            onDrawn(index);
+          }}
         />
       )}
-      {sharp && (
+      {(sharp || sharpDrawn) && (
         <Image
           {...PICTURE}
           source={frames[index].sharp}

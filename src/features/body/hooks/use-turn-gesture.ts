@@ -11,6 +11,11 @@ const SLOP = 8;
 /** A finger that rests this long before it lifts gives no flick, though its last speed may still be reported. */
 const REST_MS = 100;
 
+function nowMs() {
+  'worklet';
+  return performance.now();
+}
+
 interface TurnGestureOptions {
   pictureWidth: number;
   onDragStart: () => void;
@@ -44,10 +49,10 @@ export function useTurnGesture(
     .onUpdate(({ absoluteX }) => {
       angleDeg.set(angleDeg.get() + dragToDeg(absoluteX - fingerX.get(), pictureWidth));
       fingerX.set(absoluteX);
-      movedAtMs.set(performance.now());
+      movedAtMs.set(nowMs());
     })
     .onEnd(({ velocityX }) => {
-      release(performance.now() - movedAtMs.get() > REST_MS ? 0 : dragToDeg(velocityX, pictureWidth));
+      release(nowMs() - movedAtMs.get() > REST_MS ? 0 : dragToDeg(velocityX, pictureWidth));
     });
 
   const tap = Gesture.Tap()

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/ui/badge';
@@ -13,6 +13,8 @@ import { capitalise } from '@/lib/words';
 
 /** The bar fills in as the video's controls reach it. */
 const BAR_AND_CONTROLS = 124;
+
+const styles = StyleSheet.create({ passTouches: { pointerEvents: 'box-none' } });
 
 export interface Fact {
   icon: IconName;
@@ -38,10 +40,10 @@ export function DetailPage({ video, title, subtitle, facts, children }: DetailPa
     <Screen>
       <View
         className={classes('absolute inset-x-0 z-10', pastVideo && 'border-b border-line bg-ground')}
-        style={{ top: -top }}
+        style={[styles.passTouches, { top: -top }]}
       >
         <View className={pastVideo ? 'bg-ground' : 'bg-stage'} style={{ height: top }} />
-        <View className="min-h-16 flex-row items-center gap-3 px-4">
+        <View className={classes('min-h-16 flex-row items-center gap-3 px-4', !pastVideo && 'self-start')}>
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
           {pastVideo && (
             <Text aria-hidden variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5} className="flex-1">

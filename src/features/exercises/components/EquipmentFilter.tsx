@@ -1,34 +1,72 @@
 import { Pressable, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { pressOnSpace } from '@/components/ui/press-on-space';
 import { Text } from '@/components/ui/text';
 import { EQUIPMENT, type Equipment } from '@/data/schema';
+import { classes } from '@/lib/classes';
+import { colours } from '@/lib/theme';
 import { capitalise } from '@/lib/words';
+
+/** Line drawings on a grid of 24. */
+const DRAWINGS: Record<Equipment, string> = {
+  barbell: 'M-2 12h28M5 5v14M2 8v8M19 5v14M22 8v8',
+  dumbbell: 'M9 12h6M5 8h4v8H5l-1-1V9zM19 8h-4v8h4l1-1V9z',
+  machine: 'M7 3h10M12 3v6M6 9h12v12H6zM6 13h12M6 17h12',
+  cable: 'M12 5a3 3 0 1 1-6 0 3 3 0 0 1 6 0v9l-5 7h10l-5-7',
+  bodyweight: 'M14 4a2 2 0 1 1-4 0 2 2 0 0 1 4 0M5 9h14M12 9v5l-4 8M12 14l4 8',
+};
+
+function EquipmentChip({ kind, chosen, onPress }: { kind: Equipment; chosen: boolean; onPress: () => void }) {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={capitalise(kind)}
+      aria-checked={chosen}
+      onPress={onPress}
+      {...pressOnSpace(onPress)}
+      className={classes(
+        'min-w-11 grow items-center gap-0.5 rounded-card border px-[3px] py-2 active:opacity-70',
+        chosen ? 'border-lime bg-lime' : 'border-line bg-raised',
+      )}
+    >
+      <Svg aria-hidden width={30} height={22} viewBox="-4 0 32 24">
+        <Path
+          d={DRAWINGS[kind]}
+          fill="none"
+          stroke={chosen ? colours.onLime : colours.soft}
+          strokeWidth={1.75}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <Text variant="label" className={classes('text-[11px] leading-[14px]', chosen && 'text-onLime')}>
+        {capitalise(kind)}
+      </Text>
+      {chosen && (
+        <View className="absolute right-1 top-1">
+          <Icon name="checkmark-circle" size={13} colour="onLime" />
+        </View>
+      )}
+    </Pressable>
+  );
+}
 
 interface EquipmentFilterProps {
   chosen: readonly Equipment[];
   onChange: (chosen: Equipment[]) => void;
 }
 
+/** Five chips that fit one row of the smallest phone and keep their places when chosen. */
 export function EquipmentFilter({ chosen, onChange }: EquipmentFilterProps) {
   const toggle = (kind: Equipment) =>
     onChange(chosen.includes(kind) ? chosen.filter((other) => other !== kind) : [...chosen, kind]);
   return (
-    <View role="group" aria-label="Equipment" className="flex-row flex-wrap gap-x-2">
+    <View role="group" aria-label="Equipment" className="max-w-[480px] flex-row flex-wrap gap-1">
       {EQUIPMENT.map((kind) => (
-        <Chip key={kind} label={capitalise(kind)} selected={chosen.includes(kind)} onPress={() => toggle(kind)} />
+        <EquipmentChip key={kind} kind={kind} chosen={chosen.includes(kind)} onPress={() => toggle(kind)} />
       ))}
-      {chosen.length > 0 && (
-        <Pressable
-          role="button"
-          onPress={() => onChange([])}
-          className="min-h-11 justify-center px-2 active:opacity-70"
-        >
-          <Text variant="label" className="text-lime">
-            Clear
-          </Text>
-        </Pressable>
-      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { ColumnList } from '@/components/ui/column-list';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -56,6 +56,7 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
     }
   }
   const items = listItems();
+  const clearFilter = () => setEquipment([]);
 
   return (
     <>
@@ -74,9 +75,22 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
           <View className="gap-2 px-2 pt-1">
             <PartPicker muscleId={muscleId} onChange={onMuscleChange} />
             {view === 'exercises' && <EquipmentFilter chosen={equipment} onChange={setEquipment} />}
-            <Text variant="fact" aria-live="polite" className="pt-1">
-              {counted(items.length, ONE_OF[view], view)}
-            </Text>
+            <View className="-mt-1.5 min-h-11 flex-row items-center justify-between">
+              <Text variant="fact" aria-live="polite">
+                {counted(items.length, ONE_OF[view], view)}
+              </Text>
+              {view === 'exercises' && equipment.length > 0 && items.length > 0 && (
+                <Pressable
+                  role="button"
+                  onPress={clearFilter}
+                  className="min-h-11 justify-center pl-4 active:opacity-70"
+                >
+                  <Text variant="label" className="text-lime">
+                    Clear filter
+                  </Text>
+                </Pressable>
+              )}
+            </View>
           </View>
         }
         ListEmptyComponent={
@@ -84,7 +98,7 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
             <EmptyState
               icon="barbell-outline"
               title="No exercises for this equipment"
-              action={{ label: 'Clear filter', onPress: () => setEquipment([]) }}
+              action={{ label: 'Clear filter', onPress: clearFilter }}
             />
           ) : (
             <EmptyState

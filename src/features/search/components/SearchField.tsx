@@ -40,7 +40,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
         keyboardAppearance="dark"
         placeholderTextColor={colours.muted}
         selectionColor={colours.lime}
-        className="min-h-11 min-w-0 flex-1 font-sans text-[16px] text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 font-sans text-[16px] text-ink web:!outline-none"
       />
       {value !== '' && (
         <IconButton
