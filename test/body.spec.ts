@@ -39,7 +39,7 @@ async function touch(page, point) {
   };
 }
 
-async function drag(page, degrees, from = { x: 20, y: 300 }) {
+async function drag(page, degrees, from = { x: 70, y: 300 }) {
   const finger = await touch(page, from);
   await finger.turn(degrees);
   // The finger rests before it lifts, so this is no flick.

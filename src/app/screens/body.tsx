@@ -4,8 +4,8 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { BodyStage } from '@/features/body/components/BodyStage';
 import { MuscleList } from '@/features/body/components/MuscleList';
 import { bestFrameFor, frames, SIDE_DEG } from '@/features/body/frames';
-import { useMuscleChoice } from '@/features/body/hooks/use-muscle-choice';
-import { useTurntable } from '@/features/body/hooks/use-turntable';
+import { useMuscleChoice } from '@/features/body/hooks/useMuscleChoice';
+import { useTurntable } from '@/features/body/hooks/useTurntable';
 import type { ScreenProps } from '@/lib/routes';
 
 const SIDES = [

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { MatchRow } from '@/features/search/components/MatchRow';
 import { SearchField } from '@/features/search/components/SearchField';
 import { Suggestions } from '@/features/search/components/Suggestions';
-import { useMatches } from '@/features/search/hooks/use-matches';
+import { useMatches } from '@/features/search/hooks/useMatches';
 import type { Match } from '@/features/search/search';
 import type { ScreenProps } from '@/lib/routes';
 import { counted } from '@/lib/words';

@@ -11,6 +11,8 @@ export interface ClipViewProps {
   clip: Clip;
   /** Plays once before `clip`, which is loaded meanwhile so that the join is seamless. */
   entry?: Clip;
+  /** What `clip` will be next, so that it can be loaded beforehand. */
+  next?: { clip: Clip; mirrored: boolean };
   /** What a screen reader says of it. */
   label: string;
   /** Whether `clip` repeats, as it does by default, or rests on its last frame. */
@@ -48,6 +50,7 @@ function layerOf(part: 'entry' | 'main', clip: Clip, mirrored: boolean): Layer {
 export function ClipView({
   clip,
   entry,
+  next,
   label,
   loop = true,
   mirrored = false,
@@ -70,7 +73,8 @@ export function ClipView({
 
   const current = entryLayer && enteredTake !== take && seek.toSec < entrySec ? entryLayer : mainLayer;
   const [onScreen, setOnScreen] = useState<Layer>();
-  const beneath = onScreen?.key === current.key ? mainLayer : onScreen;
+  const following = current === entryLayer ? mainLayer : next && layerOf('main', next.clip, next.mirrored);
+  const beneath = onScreen?.key === current.key ? following : onScreen;
   const layers = beneath && beneath.key !== current.key ? [beneath, current] : [current];
   // A browser stops a video that moves in the tree, so the order is fixed and zIndex does the stacking.
   layers.sort((a, b) => (a.key < b.key ? -1 : 1));

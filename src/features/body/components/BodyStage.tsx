@@ -6,8 +6,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
 import { BODY_ASPECT, frames } from '../frames';
-import { useTurnGesture } from '../hooks/use-turn-gesture';
-import type { Turntable } from '../hooks/use-turntable';
+import { useTurnGesture } from '../hooks/useTurnGesture';
+import type { Turntable } from '../hooks/useTurntable';
 import { muscleAt, type Point } from '../mask';
 import { asSlider } from './as-slider';
 import { Spotlight } from './Spotlight';

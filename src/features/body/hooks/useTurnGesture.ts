@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '../mask';
 import { dragToDeg, frameAt } from '../turning';
-import type { Turntable } from './use-turntable';
+import type { Turntable } from './useTurntable';
 
 /** A finger that moves further than this is dragging, not tapping. */
 const SLOP = 8;
