@@ -97,5 +97,5 @@ export const seatedDip = (options: Placement = {}) =>
     pivotNear: [28, 50, -66],
     gripAxis: [0, -0.4, -1],
     tip: [3, -6, -15],
-    crank: [0, -5, 0],
+    crank: [0, -4, 13],
   });

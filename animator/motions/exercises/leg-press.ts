@@ -4,17 +4,16 @@ const machine = legPress();
 
 export const motion: Motion = {
   props: [machine],
-  keys: [
-    {
-      name: 'legs long',
-      base: recliningOn(machine, { feet: false }),
-      pose: { knee: 14, hipTurn: 8 },
-      place: {
-        foot: { on: machine.plate, x: 17 },
-        head: { on: machine.back },
-        hand: { grip: machine.handle, thumb: [0, 1, 1] },
-      },
+  braced: true,
+  always: {
+    place: {
+      foot: { on: machine.plate, x: 17, points: [0.2, 0.85, -0.53] },
+      head: { on: machine.back },
+      hand: { grip: machine.handle, thumb: [0, 1, 0.3] },
     },
-    { name: 'knees bent', pose: { knee: 96 } },
+  },
+  keys: [
+    { name: 'legs long', base: recliningOn(machine, { feet: false }), pose: { hipFlex: 80, knee: 14, ankle: -11 } },
+    { name: 'knees bent', pose: { hipFlex: 122, knee: 96, ankle: 28 } },
   ],
 };
