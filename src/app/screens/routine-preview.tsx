@@ -2,6 +2,7 @@ import { Screen } from '@/components/ui/screen';
 import { content } from '@/db/content';
 import { StartButton } from '@/features/allowance/components/StartButton';
 import { FavouriteButton } from '@/features/favourites/components/FavouriteButton';
+import { describeContents } from '@/features/library/routine-facts';
 import { RoutineMuscles } from '@/features/routines/components/RoutineMuscles';
 import { RoutineOverview } from '@/features/routines/components/RoutineOverview';
 import { RoutinePlan } from '@/features/routines/components/RoutinePlan';
@@ -20,7 +21,7 @@ export function RoutinePreviewScreen({ navigation, route }: ScreenProps<'Routine
         <StartButton routine={routine} onStart={() => navigation.navigate('Player', { routineId: routine.id })} />
       }
     >
-      <RoutineOverview routine={routine} timeline={timeline} />
+      <RoutineOverview routine={routine} timeline={timeline} contents={describeContents(routine)} />
       <RoutinePlan routine={routine} timeline={timeline} />
       <RoutineMuscles timeline={timeline} onSelect={(muscleId) => navigation.push('ExerciseList', { muscleId })} />
     </Screen>

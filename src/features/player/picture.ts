@@ -7,20 +7,22 @@ import { isPacedByVideo, type Session } from './session';
 export interface Picture {
   clip: Clip;
   entry?: Clip;
+  /** A way out that is still to come, and can be loaded meanwhile. */
+  exit?: Clip;
   loop: boolean;
   mirrored: boolean;
   paused: boolean;
   seek?: Session['seek'];
 }
 
-function clipsOf(run: Run): Pick<Picture, 'clip' | 'entry' | 'loop'> {
+function clipsOf(run: Run): Pick<Picture, 'clip' | 'entry' | 'exit' | 'loop'> {
   const { item, marker } = currentStep(run);
   const { media } = item.movement;
   if (marker) return { clip: marker.clip, loop: false };
   if (media.kind === 'loop') return { clip: media.loop, loop: true };
   if (media.kind !== 'hold') throw new Error(`"${item.movement.id}" has no video that a routine can play.`);
   if (media.exit && stageOf(run) === 'exit') return { clip: media.exit, loop: false };
-  return { entry: media.entry, clip: media.hold, loop: true };
+  return { entry: media.entry, clip: media.hold, exit: media.exit, loop: true };
 }
 
 /** What the video should show. Clips show the left side, except a flow's, in which the figure really changes side. */

@@ -54,8 +54,8 @@ export function PlayerControls({ store, routine }: { store: SessionStore; routin
   ) : (
     <View className="gap-4 pb-4">
       <View className="flex-row items-center gap-3 border-t border-line pt-3">
-        <UpNext step={next} />
         {stepper}
+<UpNext step={next} />
       </View>
       {transport}
     </View>

@@ -13,7 +13,7 @@ import type { SessionStore } from '../session-store';
 
 export function PlayerVideo({ store }: { store: SessionStore }) {
   const { width } = useWindowDimensions();
-  const picture = useStore(store, useShallow(pictureOf));
+  const { exit, ...picture } = useStore(store, useShallow(pictureOf));
   const { name, setsPace } = useRun(store, (run) => ({
     name: currentStep(run).item.movement.name,
     setsPace: isPacedByVideo(run),
@@ -24,6 +24,7 @@ export function PlayerVideo({ store }: { store: SessionStore }) {
     <ClipView
       {...picture}
       {...(setsPace && { onTime: report, onEnd: () => report(picture.clip.durationSec) })}
+      next={exit && { clip: exit, mirrored: picture.mirrored }}
       label={`Video of ${name}`}
       style={{ flex: 1, maxHeight: width }}
     />

@@ -49,7 +49,7 @@ export function RoutineProgress({ store }: { store: SessionStore }) {
         ))}
       </View>
       <View className="flex-row justify-between">
-        {[place, timeLeft].map((fact, order) => (
+        {[count > 1 ? place : '', timeLeft].map((fact, order) => (
           <Text
             key={order}
             variant="fact"

@@ -14,7 +14,7 @@ function titleOf({ item, side, isSecondSide }: Step) {
 /** The step that follows, or the end of the routine. */
 export function UpNext({ step }: { step: Step | undefined }) {
   return (
-    <View accessible className="flex-1 flex-row items-center gap-3">
+    <View accessible className="flex-1 flex-row-reverse items-center gap-3">
       {step ? (
         <View style={{ transform: [{ scaleX: step.side === 'right' ? -1 : 1 }] }}>
           <Thumbnail source={step.item.movement.media.thumbnail} size={44} />
@@ -24,7 +24,7 @@ export function UpNext({ step }: { step: Step | undefined }) {
           <Icon name="flag" colour="soft" />
         </View>
       )}
-      <View className="flex-1">
+      <View className="flex-1 items-end">
         <Text variant="fact" maxFontSizeMultiplier={1.3}>
           Next
         </Text>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useTable } from '@/db/user-store';
+import { usePref } from '@/db/user-store';
 import { useServices } from '@/services/context';
 
 import { cueBetween } from '../cues';
@@ -17,7 +17,7 @@ async function attempt(output: () => Promise<void>) {
 /** Sounds the run's cues. Muting lasts for this run; the choice in Settings stays as it is. */
 export function useCues(store: SessionStore) {
   const { chimes, haptics, speech } = useServices();
-  const { sound } = useTable('appPrefs');
+  const sound = usePref('sound');
   const [muted, setMuted] = useState(sound === 'silent');
 
   const cue = useEffectEvent((before: Run | undefined, run: Run) => {

@@ -8,6 +8,7 @@ import { capitalise, counted } from '@/lib/words';
 
 import { roundMs, toMs } from '../movement';
 import { toWholeRounds, type TimelineItem } from '../timeline';
+import { Seconds } from './Seconds';
 import { TimeStepper } from './TimeStepper';
 
 interface RoutineItemRowProps {
@@ -58,9 +59,7 @@ export function RoutineItemRow({ item, onOpen, onAdjust }: RoutineItemRowProps) 
       {onAdjust ? (
         <TimeStepper item={item} onAdjust={onAdjust} />
       ) : (
-        <Text variant="numeral" className="text-[14px] text-muted">
-          {item.seconds} s
-        </Text>
+        <Seconds value={item.seconds} />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
@@ -8,28 +8,35 @@ import { WarningBox } from '@/components/ui/warning-box';
 import { PROPS, type Routine } from '@/data/schema';
 import { coverFor } from '@/db/media';
 import { colours, RADIUS } from '@/lib/theme';
-import { capitalise, counted } from '@/lib/words';
+import { capitalise } from '@/lib/words';
 
 import { formatClock } from '../duration';
 import type { Timeline } from '../timeline';
 
-const COVER_STYLE = { width: '100%', aspectRatio: 2, borderRadius: RADIUS, backgroundColor: colours.stage } as const;
+const COVER_STYLE = { width: '100%', borderRadius: RADIUS, backgroundColor: colours.stage } as const;
+
+interface RoutineOverviewProps {
+  routine: Routine;
+  timeline: Timeline;
+  /** As on its card, such as "8 stretches". */
+  contents: string;
+}
 
 /** What to know before starting: what the routine is for, how long it takes and what it needs. */
-export function RoutineOverview({ routine, timeline }: { routine: Routine; timeline: Timeline }) {
+export function RoutineOverview({ routine, timeline, contents }: RoutineOverviewProps) {
+  const { height } = useWindowDimensions();
   const { items, totalMs, continuous } = timeline;
   const props = PROPS.filter((prop) => items.some(({ movement }) => movement.props.includes(prop)));
 
   return (
     <View className="gap-3">
-      <Image source={coverFor(routine.id)} accessibilityLabel="" contentFit="contain" style={COVER_STYLE} />
+      <Image source={coverFor(routine.id)} accessibilityLabel="" contentFit="contain" style={[COVER_STYLE, { height: height * 0.26 }]} />
       <Heading level={1} className="mt-1">
         {routine.title}
       </Heading>
       <View className="flex-row flex-wrap gap-1.5">
         <Badge icon="time-outline" label={formatClock(totalMs / 1000)} />
-        {routine.kind === 'stretch' && <Badge label={counted(items.length, 'stretch', 'stretches')} />}
-        {routine.kind === 'yogaFlow' && <Badge label={counted(items.length, 'pose')} />}
+        <Badge label={contents} />
         <Badge label={capitalise(routine.level)} />
         {continuous && <Badge icon="infinite" label="One continuous flow" />}
       </View>

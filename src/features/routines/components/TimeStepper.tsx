@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 
 import { MAX_SEC, STEP_SEC } from '../custom-times';
 import type { TimelineItem } from '../timeline';
+import { Seconds } from './Seconds';
 
 interface TimeStepperProps {
   item: TimelineItem;
@@ -24,12 +24,7 @@ export function TimeStepper({ item: { movement, seconds, minSec }, onAdjust }: T
         disabled={seconds <= minSec}
         onPress={() => onAdjust(-STEP_SEC)}
       />
-      <Text variant="numeral" aria-live="polite" maxFontSizeMultiplier={1.2} className="-mx-1 min-w-10 text-center">
-        {seconds}
-        <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-[12px]">
-          {' s'}
-        </Text>
-      </Text>
+      <Seconds value={seconds} aria-live="polite" maxFontSizeMultiplier={1.2} className="-mx-1 min-w-10 text-center" />
       <IconButton
         icon="add"
         label={`More time for ${movement.name}`}

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Routine } from '@/data/schema';
 import { movementFor } from '@/db/content';
 import { mediaFor } from '@/db/media';
-import { updateTable, useTable } from '@/db/user-store';
+import { updateTable, usePref, useTable } from '@/db/user-store';
 
 import { clampSeconds, withCustomTime } from '../custom-times';
 import { buildTimeline, type TimelineItem } from '../timeline';
@@ -11,7 +11,7 @@ import { buildTimeline, type TimelineItem } from '../timeline';
 /** A routine's timeline, with the user's own times and their time to change sides. */
 export function useTimeline(routine: Routine) {
   const customTimes = useTable('customTimes');
-  const { sideChangeSec } = useTable('appPrefs');
+  const sideChangeSec = usePref('sideChangeSec');
   return useMemo(
     () => buildTimeline(routine, { movementFor, mediaFor }, { customTimes, sideChangeSec }),
     [routine, customTimes, sideChangeSec],
