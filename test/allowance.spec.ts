@@ -64,10 +64,17 @@ test('12. Midnight rollover', async ({ app, routines }) => {
   await app.card('Morning wake-up').click();
   await app.button('Start').click();
   await routines.expectPlaying();
-  expect(await app.storedTable('dailyAllowance')).toMatchObject({ date: '2026-06-11', freeUsedRoutineId: 'morning-wake-up' });
+  expect(await app.storedTable('dailyAllowance')).toMatchObject({
+    date: '2026-06-11',
+    freeUsedRoutineId: 'morning-wake-up',
+  });
 });
 
-test('Scenarios 15 and 16: two taps play one ad; closed early it grants nothing, and after 30 s in the background it unlocks', async ({ app, page, routines }) => {
+test('Scenarios 15 and 16: two taps play one ad; closed early it grants nothing, and after 30 s in the background it unlocks', async ({
+  app,
+  page,
+  routines,
+}) => {
   const sheet = await openUnlockSheet({ app, page, routines }, 'long');
   await app.button('Watch ad to unlock').evaluate((button) => [button.click(), button.click()]);
   await app.button('Close ad').click();

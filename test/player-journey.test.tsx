@@ -128,7 +128,12 @@ test('Scenario 4: sound is set to mix with music before the first chime or video
 });
 
 test.each([
-  ['throws', () => { throw new Error('No audio'); }],
+  [
+    'throws',
+    () => {
+      throw new Error('No audio');
+    },
+  ],
   ['never answers', () => new Promise(() => {})],
 ])('Scenario 5: the routine keeps time and ends when sound %s', async (_, answer) => {
   await playToRightSide(outputs(answer), 2);
@@ -152,7 +157,9 @@ test('Scenario 13: a screen reader hears of the side change, and not of the seco
   await playToRightSide(outputs(), 12);
   const isLive = (node) => node !== null && (node.props['aria-live'] === 'polite' || isLive(node.parent));
   const isHeard = (words) =>
-    Platform.OS === 'ios' ? announce.mock.calls.some(([said]) => said.includes(words)) : isLive(screen.getByText(words));
+    Platform.OS === 'ios'
+      ? announce.mock.calls.some(([said]) => said.includes(words))
+      : isLive(screen.getByText(words));
   expect([isHeard('Right'), isHeard('12')]).toEqual([true, false]);
 });
 
@@ -160,12 +167,15 @@ test.each([
   ['voice', 1, 1],
   ['chimes', 1, 0],
   ['silent', 0, 0],
-])('with sound set to %s a cue has %i chime and %i speech, and mute leaves only the tap', async (sound, chimed, said) => {
-  const { chimes, speech, haptics } = outputs();
-  await launchPastNotice({ chimes, speech, haptics });
-  act(() => updatePrefs({ sound }));
-  await start(neck);
-  if (sound !== 'silent') await press('Mute');
-  await press('Skip');
-  expect([chimes.play, speech.say, haptics.tap].map(({ mock }) => mock.calls.length)).toEqual([chimed, said, 2]);
-});
+])(
+  'with sound set to %s a cue has %i chime and %i speech, and mute leaves only the tap',
+  async (sound, chimed, said) => {
+    const { chimes, speech, haptics } = outputs();
+    await launchPastNotice({ chimes, speech, haptics });
+    act(() => updatePrefs({ sound }));
+    await start(neck);
+    if (sound !== 'silent') await press('Mute');
+    await press('Skip');
+    expect([chimes.play, speech.say, haptics.tap].map(({ mock }) => mock.calls.length)).toEqual([chimed, said, 2]);
+  },
+);

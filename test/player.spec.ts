@@ -65,7 +65,11 @@ test('11. Safety note', async ({ app, page, routines }) => {
   await expect(routines.dialog).toBeHidden();
 });
 
-test('Scenarios 2, 6 and 7: leaving the app, closing and resizing keep the item, side and second', async ({ app, page, routines }) => {
+test('Scenarios 2, 6 and 7: leaving the app, closing and resizing keep the item, side and second', async ({
+  app,
+  page,
+  routines,
+}) => {
   async function expectRightAt(seconds) {
     await expect(routines.heading(SIDED)).toBeVisible();
     await expect(routines.text('Right')).toBeVisible();
@@ -98,7 +102,11 @@ test('Scenarios 2, 6 and 7: leaving the app, closing and resizing keep the item,
   await routines.expectPlaying({ mirrored: true });
 });
 
-test('Scenarios 13 and 15: two taps on Start make one run, which is finished by roles and labels', async ({ app, page, routines }) => {
+test('Scenarios 13 and 15: two taps on Start make one run, which is finished by roles and labels', async ({
+  app,
+  page,
+  routines,
+}) => {
   await routines.launch({ time: '23:57' });
   await routines.preview('neck');
   const total = await app.screen.getByText(/^\d+:\d\d$/).innerText();
@@ -123,7 +131,11 @@ test('Scenarios 13 and 15: two taps on Start make one run, which is finished by 
   expect(await app.storedTable('favourites')).toMatchObject([{ routineId: 'neck' }]);
 });
 
-test('Scenario 17: killed after one finished item, the run is in Recent and still unlocked', async ({ app, page, routines }) => {
+test('Scenario 17: killed after one finished item, the run is in Recent and still unlocked', async ({
+  app,
+  page,
+  routines,
+}) => {
   await routines.play('neck');
   while (!(await app.screen.getByText(/^2 of/).isVisible())) await routines.pass(10);
   await page.clock.resume();
@@ -141,11 +153,18 @@ test('Scenario 17: killed after one finished item, the run is in Recent and stil
   await expect(routines.heading('Favourites')).toBeVisible();
 });
 
-test('Scenario 11: a video that is slow, or fails, leaves its poster, and the timer runs', async ({ app, page, routines }) => {
+test('Scenario 11: a video that is slow, or fails, leaves its poster, and the timer runs', async ({
+  app,
+  page,
+  routines,
+}) => {
   const waiting = [];
   await page.route('**/*.mp4', (route) => waiting.push(route));
   await routines.play('neck');
-  const poster = page.getByRole('img', { name: /^Video of/ }).locator('img').first();
+  const poster = page
+    .getByRole('img', { name: /^Video of/ })
+    .locator('img')
+    .first();
   await expect.poll(() => poster.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
   await routines.pass(2);
   await expect(routines.timer).toHaveText('3');
@@ -157,7 +176,11 @@ test('Scenario 11: a video that is slow, or fails, leaves its poster, and the ti
   await expect(app.button('Back to library')).toBeVisible();
 });
 
-test('Scenario 14: with 200% text on a small phone, the name wraps and the timer and controls stay in view', async ({ app, page, routines }) => {
+test('Scenario 14: with 200% text on a small phone, the name wraps and the timer and controls stay in view', async ({
+  app,
+  page,
+  routines,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await routines.play('neck');
   await routines.skipTo(routines.heading(SIDED));
@@ -205,7 +228,11 @@ const videoTimeAt = (page, words) =>
     words,
   );
 
-test('a continuous flow is one video, with cues within 0.25 s of their markers and no time controls', async ({ app, page, routines }) => {
+test('a continuous flow is one video, with cues within 0.25 s of their markers and no time controls', async ({
+  app,
+  page,
+  routines,
+}) => {
   const timeControls = page.getByRole('button', { name: /time for/ });
   await routines.launch();
   await routines.preview('sun-salutation');

@@ -11,11 +11,16 @@ export const test = base.extend({
     const timer = page.getByRole('timer');
     const heading = (name) => page.getByRole('heading', { level: 1, name, exact: true });
     const playingVideos = () =>
-      page.locator('video').evaluateAll((videos) =>
-        videos
-          .filter((video) => !video.paused && video.currentTime > 0)
-          .map((video) => ({ timeSec: video.currentTime, mirrored: video.closest('[style*="scaleX(-1)"]') !== null })),
-      );
+      page
+        .locator('video')
+        .evaluateAll((videos) =>
+          videos
+            .filter((video) => !video.paused && video.currentTime > 0)
+            .map((video) => ({
+              timeSec: video.currentTime,
+              mirrored: video.closest('[style*="scaleX(-1)"]') !== null,
+            })),
+        );
 
     const routines = {
       timer,

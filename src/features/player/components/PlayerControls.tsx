@@ -55,7 +55,7 @@ export function PlayerControls({ store, routine }: { store: SessionStore; routin
     <View className="gap-4 pb-4">
       <View className="flex-row items-center gap-3 border-t border-line pt-3">
         {stepper}
-<UpNext step={next} />
+        <UpNext step={next} />
       </View>
       {transport}
     </View>

@@ -56,11 +56,7 @@ export function RoutineItemRow({ item, onOpen, onAdjust }: RoutineItemRowProps) 
           summary
         )}
       </View>
-      {onAdjust ? (
-        <TimeStepper item={item} onAdjust={onAdjust} />
-      ) : (
-        <Seconds value={item.seconds} />
-      )}
+      {onAdjust ? <TimeStepper item={item} onAdjust={onAdjust} /> : <Seconds value={item.seconds} />}
     </View>
   );
 }

@@ -30,7 +30,12 @@ export function RoutineOverview({ routine, timeline, contents }: RoutineOverview
 
   return (
     <View className="gap-3">
-      <Image source={coverFor(routine.id)} accessibilityLabel="" contentFit="contain" style={[COVER_STYLE, { height: height * 0.26 }]} />
+      <Image
+        source={coverFor(routine.id)}
+        accessibilityLabel=""
+        contentFit="contain"
+        style={[COVER_STYLE, { height: height * 0.26 }]}
+      />
       <Heading level={1} className="mt-1">
         {routine.title}
       </Heading>
