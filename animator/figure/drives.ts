@@ -18,6 +18,7 @@ const LIMB_DRIVES = {
   elbowBent: ['forearm', folded],
   hipBent: ['thigh', ({ y, z }) => smoothstep(-1, 0.7, y) * smoothstep(-0.1, 0.5, z + Math.max(y, 0))],
   hipOut: ['thigh', ({ x }) => smoothstep(0.25, 1, x)],
+  hipOpen: ['thigh', ({ x, z }) => smoothstep(0.25, 0.7, x) * smoothstep(0.1, 0.7, z)],
   kneeBent: ['shin', folded],
   heelRaised: ['foot', ({ z }) => clamp(-1.5 * z, -0.4, 1)],
 } satisfies Record<string, [LimbBone, Measure]>;

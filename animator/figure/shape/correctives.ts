@@ -3,7 +3,7 @@ import { ARM } from '../../rig/limb-frames';
 import type { Vec3 } from '../../rig/maths';
 import type { Pose } from '../../rig/pose';
 import type { Drive } from '../drives';
-import { cone, ellipsoid, type Solid } from './solids';
+import { ellipsoid, type Solid } from './solids';
 
 export interface Corrective {
   drive: Drive;
@@ -50,14 +50,11 @@ export const JOINT_CORRECTIVES: JointCorrectives[] = [
   {
     centre: [17, 94, 0],
     radius: 17,
-    easing: 120,
+    easing: 200,
     correctives: [
       { drive: 'hipOut', pose: { hipOut: 65, hipTurn: 30 } },
-      {
-        drive: 'hipBent',
-        pose: { hipFlex: 120, hipOut: 14 },
-        filler: (p) => cone(p, [9, 93, -1], [11.5, 99, 9], 8.6, 8.4),
-      },
+      { drive: 'hipBent', pose: { hipFlex: 120, hipOut: 14 } },
+      { drive: 'hipOpen', pose: { hipFlex: 100, hipOut: 44, hipTurn: 60 } },
     ],
   },
 ];
