@@ -3,7 +3,7 @@ import { SavedRoutines } from '@/features/library/components/SavedRoutines';
 
 export function FavouritesScreen() {
   return (
-    <Screen title="Favourites" scroll className="max-w-full pt-2">
+    <Screen title="Favourites" scroll wide className="pt-2">
       <SavedRoutines />
     </Screen>
   );

@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       <View className="mb-3 h-16 w-16 items-center justify-center rounded-full bg-raised">
         <Icon name={icon} size={28} colour="soft" />
       </View>
-      <Text variant="heading" className="max-w-[260px] text-center">
+      <Text variant="heading" className="max-w-[240px] text-center">
         {title}
       </Text>
       {message ? <Text className="text-center text-muted">{message}</Text> : null}

@@ -18,13 +18,24 @@ interface ScreenFrameProps {
   actions?: ReactNode;
   /** Scrolls the children in a padded column of reading width. Otherwise they fill the screen. */
   scroll?: boolean;
+  /** Lets scrolling children fill a tablet's width. */
+  wide?: boolean;
   /** Pinned below the children. */
   footer?: ReactNode;
   className?: string;
   children?: ReactNode;
 }
 
-export function Screen({ title, onBack, actions, scroll = false, footer, className, children }: ScreenFrameProps) {
+export function Screen({
+  title,
+  onBack,
+  actions,
+  scroll = false,
+  wide = !scroll,
+  footer,
+  className,
+  children,
+}: ScreenFrameProps) {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
@@ -39,7 +50,7 @@ export function Screen({ title, onBack, actions, scroll = false, footer, classNa
       }}
     >
       {Boolean(title || onBack || actions) && (
-        <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+        <View className={classes(!wide && READING_WIDTH, 'min-h-16 flex-row items-center gap-3 px-4 py-2')}>
           {onBack && <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />}
           <View className="flex-1">
             {title !== undefined && (
@@ -53,7 +64,7 @@ export function Screen({ title, onBack, actions, scroll = false, footer, classNa
       )}
       {scroll ? (
         <ScrollView tabIndex={Platform.select({ web: 0 })} contentContainerClassName="grow">
-          <View className={classes(READING_WIDTH, 'grow gap-6 px-4 pb-8', className)}>{children}</View>
+          <View className={classes(!wide && READING_WIDTH, 'grow gap-6 px-4 pb-8', className)}>{children}</View>
         </ScrollView>
       ) : (
         <View className={classes('flex-1', className)}>{children}</View>

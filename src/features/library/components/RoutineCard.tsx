@@ -50,11 +50,12 @@ export function RoutineCard({ routine }: { routine: Routine }) {
         </View>
         <View className="gap-1 p-4 pr-[68px] pt-3.5">
           <Text variant="heading">{routine.title}</Text>
-          <View className="flex-row flex-wrap items-center gap-x-2.5">
+          <View className="flex-row flex-wrap items-center gap-x-3">
             <Text variant="numeral" className="text-[14px]">
               {total}
             </Text>
-            <Text variant="fact">{`${contents} · ${routine.level}`}</Text>
+            <Text variant="fact">{contents}</Text>
+            <Text variant="fact">{routine.level}</Text>
           </View>
         </View>
         <AccessBadge access={access} className="absolute left-2.5 top-2.5 bg-ground" />
