@@ -1,0 +1,63 @@
+import type { Motion, Places } from '../../motion';
+import { feetTogether } from '../shared/standing-poses';
+
+const hipsWrapped = { turn: 10, tilt: 0, roll: 0, lowerTwist: -5, upperTwist: -5, ankleR: -25 };
+const footByCalf: Places = { kneeL: { x: 5 }, ankleR: { from: 'shinL', x: 9, y: 2, z: -2 } };
+
+export const motion: Motion = {
+  range: 'advanced',
+  lit: { 'upper-back': 'both', 'rear-shoulder': 'both' },
+  view: { around: 42, above: 8 },
+  keys: [
+    { name: 'knees bent', base: feetTogether(), pose: { lean: 16, knee: 42 } },
+    {
+      name: 'knee lifted',
+      through: true,
+      seconds: 1,
+      pose: {
+        lean: 16,
+        kneeL: 46,
+        hipFlexR: 88,
+        hipOutR: -8,
+        kneeR: 78,
+        ankleR: -25,
+        armRaise: 60,
+        armPlane: 30,
+        armTurn: 0,
+      },
+      place: { footR: 'free' },
+    },
+    {
+      name: 'thighs crossed',
+      through: true,
+      seconds: 1,
+      pose: {
+        ...{ ...hipsWrapped, lean: 22, kneeL: 60, hipFlexR: 92, hipOutR: -26, hipTurnR: 8, kneeR: 66 },
+        ...{ armRaiseL: 115, armRaiseR: 80, armPlane: 90, armTurn: -10, elbow: 30, pronate: 90 },
+      },
+      hands: 'prayer',
+    },
+    {
+      name: 'elbows crossed',
+      through: true,
+      seconds: 1,
+      pose: {
+        ...{ ...hipsWrapped, lean: 24, kneeL: 64, shoulderForward: 28 },
+        ...{ armRaiseL: 104, armRaiseR: 80, armPlane: 135, armTurn: -48, elbowL: 75, elbowR: 50 },
+      },
+      place: footByCalf,
+    },
+    {
+      name: 'sitting low',
+      seconds: 1.6,
+      pose: { ...hipsWrapped, lean: 32, lowerFlex: -8, upperFlex: -4, neckFlex: -14, kneeL: 76, shoulderForward: 31 },
+      place: {
+        ...footByCalf,
+        elbowL: { rides: 'chest', x: -5, y: 17 },
+        elbowR: { rides: 'chest', x: 4, y: 9 },
+        handL: { rides: 'chest', x: -4, faces: 'right', points: 'up' },
+        handR: { from: 'handL', x: 4.5, y: -8, z: 0, faces: 'left', points: 'up' },
+      },
+    },
+  ],
+};

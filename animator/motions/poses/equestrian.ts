@@ -1,0 +1,53 @@
+import { floor, standing, type Motion } from '../../motion';
+
+export const motion: Motion = {
+  lit: { 'hip-flexors': 'R', quads: 'R' },
+  view: { around: -76, above: 4 },
+  always: { pose: { turn: 0, tilt: 0, roll: 0, elbow: 10 }, hands: 'cup' },
+  keys: [
+    {
+      name: 'forward fold',
+      base: standing({ x: 7, z: 40, toesOut: 0 }),
+      pose: { lean: 84, lowerFlex: 22, upperFlex: 12, knee: 42, armRaise: 110, armPlane: 85 },
+      place: { fingertips: { on: floor, x: 27, z: 47, faces: 'back' }, pelvis: { z: 22 } },
+    },
+    {
+      name: 'heel lifting',
+      through: true,
+      seconds: 0.5,
+      pose: { kneeR: 58 },
+      place: { ballR: { on: floor }, pelvis: { x: 3, z: 22 } },
+    },
+    {
+      name: 'leg reaching back',
+      through: true,
+      seconds: 0.8,
+      pose: { lean: 82, lowerFlex: 14, upperFlex: 6, kneeL: 58, hipFlexR: 80, kneeR: 88, ankleR: 5 },
+      place: { ballR: 'free', pelvis: { x: 3 } },
+    },
+    {
+      name: 'toes down',
+      seconds: 1.1,
+      pose: { lowerFlex: 4, upperFlex: 2, kneeR: 25, ankleR: 15 },
+      place: {
+        ballR: { on: floor, x: -9, z: -72, points: 'forward' },
+        chest: { x: 1 },
+        kneeL: { x: 7, z: 42 },
+        pelvis: { x: 0, y: 58 },
+      },
+    },
+    {
+      name: 'knee down',
+      through: true,
+      seconds: 1.1,
+      pose: { lowerFlex: 8, upperFlex: 2 },
+      place: { kneeR: { on: floor, x: -9 }, chest: { x: 1 }, kneeL: { x: 7, z: 43 }, pelvis: { x: 0, y: 39 } },
+    },
+    {
+      name: 'looking ahead',
+      seconds: 1.1,
+      pose: { lowerFlex: 4, upperFlex: -8, neckFlex: -32 },
+      place: { chest: { x: 1 }, kneeL: { x: 7, z: 44 }, pelvis: { x: 0 } },
+    },
+  ],
+};
