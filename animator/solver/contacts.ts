@@ -37,6 +37,11 @@ export function restsOn(part: BodyPart, surface: Surface): Constraint {
       misses.push(turnMiss('flat', what, part.bone, body.direction(part, 'faces'), normal.clone().negate()));
     }
     if (surface.moves) {
+      // The surface follows the part, so travel along the track opens no gap.
+      const follows = AXES.map(
+        (axis) => surface.locate(anchor.clone().add(axis), side).point.dot(normal) - onPlane.dot(normal),
+      );
+      rows[0].levers.push(lever(part.bone, anchor, new Vector3(...follows), -1));
       const overTrack = (at: Vector3) =>
         surface.locate(at.clone(), side).point.clone().sub(at).projectOnPlane(normal).add(at);
       const track = trackRows(part.bone, anchor, overTrack);
