@@ -58,6 +58,15 @@ test('the old picture stays until the new one is drawn, with two players at most
   expect(players().map(({ source }) => source)).toEqual([other.video]);
 });
 
+test('the next clip is loaded beforehand and plays at once', () => {
+  render(<ClipView clip={hold} next={{ clip: other, mirrored: false }} label="Clip" />);
+  load(hold);
+  load(other);
+  expect(playerOf(other).playing).toBe(false);
+  screen.rerender(<ClipView clip={other} label="Clip" />);
+  expect(players()).toMatchObject([{ source: other.video, playing: true }]);
+});
+
 test('when both videos fail, the poster of the hold stays', () => {
   render(<ClipView entry={entry} clip={hold} label="Clip" />);
   load(entry);

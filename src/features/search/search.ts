@@ -8,7 +8,6 @@ export type Match = Entry & { matchedName: string };
 
 const MOST_CHARACTERS = 200;
 const MOST_WORDS = 8;
-const MOST_MATCHES = 60;
 const FILLER = new Set(['a', 'an', 'and', 'do', 'for', 'how', 'in', 'my', 'of', 'on', 'the', 'to', 'with', 'workout']);
 
 const unique = (terms: string[]) => [...new Set(terms)].join(' ');
@@ -93,6 +92,6 @@ export function createSearch(entries: readonly Entry[]): (text: string) => Match
     for (const { match } of [...ownNames, ...wholeNames, ...found]) {
       if (!best.has(match.id)) best.set(match.id, match);
     }
-    return [...best.values()].slice(0, MOST_MATCHES);
+    return [...best.values()];
   };
 }

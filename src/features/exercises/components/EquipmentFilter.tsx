@@ -12,7 +12,7 @@ import { capitalise } from '@/lib/words';
 /** Line drawings on a grid of 24. */
 const DRAWINGS: Record<Equipment, string> = {
   barbell: 'M-2 12h28M5 5v14M2 8v8M19 5v14M22 8v8',
-  dumbbell: 'M9 12h6M5 8h4v8H5l-1-1V9zM19 8h-4v8h4l1-1V9z',
+  dumbbell: 'M8 12h8M4 7h4v10H4l-1-2V9zM20 7h-4v10h4l1-2V9z',
   machine: 'M7 3h10M12 3v6M6 9h12v12H6zM6 13h12M6 17h12',
   cable: 'M12 5a3 3 0 1 1-6 0 3 3 0 0 1 6 0v9l-5 7h10l-5-7',
   bodyweight: 'M14 4a2 2 0 1 1-4 0 2 2 0 0 1 4 0M5 9h14M12 9v5l-4 8M12 14l4 8',
@@ -27,7 +27,7 @@ function EquipmentChip({ kind, chosen, onPress }: { kind: Equipment; chosen: boo
       onPress={onPress}
       {...pressOnSpace(onPress)}
       className={classes(
-        'min-w-11 grow items-center gap-0.5 rounded-card border px-[3px] py-2 active:opacity-70',
+        'min-w-11 grow items-center gap-0.5 rounded-card border px-px py-2 active:opacity-70',
         chosen ? 'border-lime bg-lime' : 'border-line bg-raised',
       )}
     >

@@ -18,7 +18,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
   return (
     <View
       className={classes(
-        'flex-1 flex-row items-center gap-2 rounded-card border bg-surface pl-3',
+        'mx-4 mb-2 max-w-[680px] flex-row items-center gap-2 rounded-card border bg-surface pl-3',
         focused ? 'border-lime' : 'border-line',
       )}
     >

@@ -1,0 +1,51 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+
+import { ColumnList } from '@/components/ui/column-list';
+import { EmptyState } from '@/components/ui/empty-state';
+
+import type { Match } from '../search';
+import { MatchRow } from './MatchRow';
+import { Suggestions } from './Suggestions';
+
+/** A keystroke redraws every row, so few are kept beyond the edge of the screen. */
+const DRAW_DISTANCE = 80;
+
+interface MatchListProps {
+  matches: readonly Match[];
+  searched: boolean;
+  onSuggestion: (text: string) => void;
+}
+
+export const MatchList = memo(function MatchList({ matches, searched, onSuggestion }: MatchListProps) {
+  const list = useRef<FlashListRef<Match>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [matches]);
+
+  return (
+    <ColumnList
+      ref={list}
+      data={matches}
+      renderItem={(match) => <MatchRow match={match} />}
+      drawDistance={DRAW_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      // In a browser, any scroll would take the focus out of the field.
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+      automaticallyAdjustKeyboardInsets
+      ListEmptyComponent={
+        <>
+          {searched && (
+            <EmptyState
+              icon="search-outline"
+              title="Nothing found"
+              message="Try fewer words, or the name of a muscle."
+            />
+          )}
+          <Suggestions onChoose={onSuggestion} />
+        </>
+      }
+    />
+  );
+});
