@@ -25,7 +25,7 @@ const THREE_QUARTER_BONUS = 0.09;
 const LEFT_BONUS = 0.025;
 const CROTCH_COST = 1.2;
 const CROWN_COST = 0.6;
-const HIDDEN_COST = 3;
+const HIDDEN_COST = 10;
 const NO_MUSCLE_COST = 0.4;
 const SAME_VIEW_COST = 3;
 
@@ -80,7 +80,7 @@ function rate(subject: Subject, view: View, purpose: keyof typeof PURPOSES) {
     const cost =
       ((direction.above - height) / 35) ** 2 +
       CROTCH_COST * mix(mean(posture, 'crotch'), Math.max(...posture.map(({ crotch }) => crotch)), 0.5) +
-      HIDDEN_COST * Math.max(...sight.map(({ hidden, skin }) => hidden / (hidden + skin + 1))) +
+      HIDDEN_COST * Math.max(...sight.map(({ hidden, skin }) => hidden / (hidden + skin + 1))) ** 1.5 +
       (sight.some(({ muscle }) => muscle >= needed) ? 0 : NO_MUSCLE_COST) +
       CROWN_COST * mean(posture, 'crown');
     return { angle: { ...view, ...direction }, score: merit - cost };

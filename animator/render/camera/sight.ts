@@ -5,6 +5,7 @@ import type { Frame, Performance } from '../../motion/performance';
 import { bodyView } from '../../rig/body-view';
 import { MIRROR } from '../../rig/skeleton';
 import { isSolid, piecePatches, type Patches } from '../patches';
+import { samplesOn } from './action';
 import { axesOf, type Cloud, type Direction } from './camera';
 import { cubeOf, type Samples } from './samples';
 
@@ -24,6 +25,7 @@ export interface Subject {
   fixedBlockers: Cloud;
   /** Whether each sample is on a lit primary muscle. */
   primary: boolean[];
+  onHead: boolean[];
 }
 
 /** Square centimetres of skin as the camera sees them, at one glimpse. */
@@ -39,6 +41,8 @@ const CELL = 3.5;
 const CELLS = 80;
 /** Skin this little behind the nearest thing in its cell is the same surface, seen at a slant. */
 const SAME_SURFACE = 7;
+/** A hidden head spoils a picture more than its size suggests. */
+const HEAD_WEIGHT = 3;
 
 function blockersOf(pieces: readonly Piece[]) {
   const taken = new Set<number>();
@@ -73,7 +77,7 @@ export function subjectOf(performance: Performance, samples: Samples): Subject {
         muscleId === muscleIds[muscle[v]] && sides.some((side) => MIRROR[side] * position[3 * v] >= 0),
     ),
   );
-  return { samples, glimpses, primary, fixedBlockers: blockersOf(fixedPieces) };
+  return { samples, glimpses, primary, onHead: samplesOn(samples, ['head']), fixedBlockers: blockersOf(fixedPieces) };
 }
 
 const [fixedDepths, propDepths, skinDepths] = [0, 1, 2].map(() => new Float32Array(CELLS * CELLS));
@@ -95,7 +99,7 @@ function tally(
   { position, normal, area }: Patches,
   cells: Uint16Array,
   { x, y, z }: Vector3,
-  primary: readonly boolean[],
+  { primary, onHead }: Subject,
   counted: readonly boolean[],
 ): Sight {
   let [muscle, skin, hidden] = [0, 0, 0];
@@ -105,7 +109,7 @@ function tally(
     const front = x * position[at] + y * position[at + 1] + z * position[at + 2] + SAME_SURFACE;
     if (skinDepths[cells[i]] > front) continue;
     if (propDepths[cells[i]] > front) {
-      hidden += seen;
+      hidden += onHead[i] ? HEAD_WEIGHT * seen : seen;
     } else {
       skin += seen;
       if (primary[i]) muscle += seen;
@@ -115,18 +119,19 @@ function tally(
 }
 
 /** One sight for each glimpse, of the samples that are `counted`. */
-export function look({ glimpses, fixedBlockers, primary }: Subject, direction: Direction, counted: readonly boolean[]) {
+export function look(subject: Subject, direction: Direction, counted: readonly boolean[]) {
+  const { glimpses, fixedBlockers } = subject;
   const { right, up, back } = axesOf(direction);
   const hips = bodyView(glimpses[0].frame.stance.bones).joint('pelvis');
   const inCells = (axis: Vector3) => [...axis.divideScalar(CELL), CELLS / 2 - hips.dot(axis)];
   const projection = Float64Array.of(...inCells(right), ...inCells(up), ...back);
-  const cells = new Uint16Array(primary.length);
+  const cells = new Uint16Array(counted.length);
 
   cover(fixedDepths.fill(-Infinity), fixedBlockers, projection);
   return glimpses.map(({ skin, blockers }) => {
     propDepths.set(fixedDepths);
     cover(propDepths, blockers, projection);
     cover(skinDepths.fill(-Infinity), skin.position, projection, cells);
-    return tally(skin, cells, back, primary, counted);
+    return tally(skin, cells, back, subject, counted);
   });
 }
