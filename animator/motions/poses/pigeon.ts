@@ -1,44 +1,44 @@
 import { allFours, floor, type Motion } from '../../motion';
 
+const sliding = { on: floor, slides: true, x: -9 };
+
 export const motion: Motion = {
   range: 'advanced',
   lit: { 'hip-flexors': 'R', quads: 'R' },
+  always: { pose: { turn: 0, tilt: 0, roll: 0, hipTurnR: 0 }, place: { instepR: sliding } },
   keys: [
     { name: 'all fours', base: allFours() },
     {
       name: 'knee forward',
       through: true,
-      seconds: 0.8,
-      pose: { hipFlexL: 118, kneeL: 135, ankleL: -55, lowerFlex: 22 },
-      place: { kneeL: 'free', instepL: 'free' },
+      seconds: 0.9,
+      pose: { hipFlexL: 122, hipOutL: 6, hipTurnL: 12, kneeL: 136, ankleL: -55, lowerFlex: 22 },
+      place: { kneeL: 'free', instepL: 'free', kneeR: { ...sliding, z: -6 }, pelvis: { z: 5 } },
     },
     {
       name: 'shin across',
-      seconds: 1.2,
-      pose: { hipTurnL: 50, ankleL: -45, lowerFlex: 5 },
+      through: true,
+      seconds: 1,
+      pose: { hipTurnL: 38, ankleL: -55, lowerFlex: 8 },
       place: {
         kneeL: { on: floor, x: 19, z: 42 },
-        instepL: { on: floor, x: -18 },
-        kneeR: { on: floor, slides: true, x: -9, z: -22 },
-        instepR: { on: floor, slides: true, x: -9 },
+        instepL: { on: floor, slides: true, x: -6 },
+        kneeR: { ...sliding, z: -24 },
       },
     },
     {
       name: 'hips down',
-      seconds: 1,
-      pose: { lowerFlex: -10, tilt: 0, roll: 0 },
-      place: { pelvis: { x: 0, y: 20 }, kneeR: { on: floor, slides: true, x: -9 } },
+      seconds: 1.2,
+      pose: { lowerFlex: -10 },
+      place: { pelvis: { x: 0, y: 19 }, kneeR: sliding, instepL: { on: floor, slides: true, x: -22 } },
     },
     {
-      name: 'upright',
-      seconds: 1.5,
-      pose: { lean: 44, lowerFlex: -24, upperFlex: -10, neckFlex: -6, tilt: 0, roll: 0, elbow: 8 },
-      place: {
-        pelvis: { x: 0, y: 19 },
-        fingertips: { on: floor, x: 35, z: 24 },
-        kneeR: { on: floor, slides: true, x: -9 },
-      },
+      name: 'pigeon',
+      seconds: 1.4,
+      pose: { lean: 42, lowerFlex: -22, upperFlex: -10, neckFlex: -8, elbow: 10, wrist: -15 },
+      place: { pelvis: { x: 0, y: 17 }, fingertips: { on: floor, x: 31, z: 52 }, kneeR: sliding },
       hands: 'cup',
     },
   ],
+  view: { around: -58, above: 18 },
 };
