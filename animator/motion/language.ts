@@ -82,7 +82,7 @@ export type LitSide = Side | 'both';
 
 export interface Motion {
   props?: readonly Prop[];
-  /** Lays a mat under an exercise. Stretches and poses get one when the catalogue lists it. */
+  /** Lays a mat under an exercise. Stretches and poses get one when the catalogue lists it, unless `props` has one. */
   mat?: boolean;
   /** Added to every key. */
   always?: Posture;

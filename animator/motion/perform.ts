@@ -77,7 +77,8 @@ function performanceOf(movement: Movement, figure: Figure): Performance {
     return result;
   }
 
-  const mat = movement.mat || motion.mat ? matUnder(written.map(({ body }) => body)).fixed : [];
+  const needsMat = (movement.mat || motion.mat) && !scene.props.some(({ name }) => name === 'mat');
+  const mat = needsMat ? matUnder(written.map(({ body }) => body)).fixed : [];
   return {
     kind: timing.kind === 'breathing' ? 'loop' : timing.kind,
     clips,
