@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
-
-import { chromiumPath } from './test/support/chromium';
+import { getChromePath } from 'chrome-launcher';
 
 const port = Number(process.env.SINEW_TEST_PORT ?? 4173);
 
@@ -20,7 +19,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: { executablePath: getChromePath() },
   },
   webServer: {
     command: `sirv dist/dev --dev --quiet --host 127.0.0.1 --port ${port}`,

@@ -4,7 +4,10 @@ import { expect, test } from './support/fixtures';
 
 const createdAt = '2026-01-05T09:00:00.000Z';
 
-test('a content update that reorders one routine and drops another keeps times and hearts', async ({ page, app }) => {
+test('Scenario 9: a content update that reorders one routine and drops another keeps times and hearts', async ({
+  page,
+  app,
+}) => {
   const neck = routine('neck');
   const stretch = catalogue.stretches.find(({ id }) => id === 'neck-side-stretch');
   const formerIndex = neck.items.findIndex(({ refId }) => refId !== stretch.id);

@@ -35,5 +35,3 @@ export function movementFor({ refType, refId }: Pick<RoutineItem, 'refType' | 'r
   const pose = content.poses.get(refId);
   return { refType, ...pose, name: pose.englishName };
 }
-
-export type Movement = ReturnType<typeof movementFor>;

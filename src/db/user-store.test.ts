@@ -137,7 +137,7 @@ test('a bad preference costs only that preference', async () => {
   expect(app.readTable('appPrefs')).toEqual({ ...data, sound: 'voice' });
 });
 
-test('when storage is slow and the midnight check fires first, nothing is written before loading ends', async () => {
+test('Scenario 10: when storage is slow and the midnight check fires first, nothing is written before loading ends', async () => {
   const disk = { ...format1 };
   const stored = dataIn(disk, 'dailyAllowance');
   let answer;
