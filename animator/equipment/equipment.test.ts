@@ -1,13 +1,26 @@
 import { Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
-import * as equipment from '.';
+import {
+  adjustableBench,
+  cableTower,
+  chestPress,
+  distanceTo,
+  hipMachine,
+  legExtension,
+  leverPulldown,
+  pecDeck,
+  reverseFly,
+  rowMachine,
+  seatedDip,
+  seatedLegCurl,
+  shoulderPress,
+  tBar,
+} from '.';
 import { bodyView, onSide } from '../rig/body-view';
 import { HANDLE_RADIUS } from '../rig/hand-shapes';
 import { placeBones } from '../rig/kinematics';
 import { anglesOf } from '../rig/pose';
 import { SIDES } from '../rig/skeleton';
-
-const { adjustableBench, cableTower, chestPress, distanceTo, hipMachine, legExtension, seatedLegCurl } = equipment;
 
 const posed = (pose) => bodyView(placeBones(anglesOf(pose)));
 
@@ -24,15 +37,7 @@ const stackRise = (prop, keys) => stackHeight(prop, keys[1], keys) - stackHeight
 const depthInGrip = (pieces, point) =>
   -Math.min(...pieces.filter(({ contact }) => contact === 'held').map((piece) => distanceTo(piece)(point)));
 
-const STACK_LEVERS = [
-  'chestPress',
-  'shoulderPress',
-  'seatedDip',
-  'rowMachine',
-  'leverPulldown',
-  'pecDeck',
-  'reverseFly',
-];
+const STACK_LEVERS = { chestPress, shoulderPress, seatedDip, rowMachine, leverPulldown, pecDeck, reverseFly };
 
 describe('a weight stack', () => {
   it('rises by half the cable drawn from a tower', () => {
@@ -46,8 +51,8 @@ describe('a weight stack', () => {
     expect(stackHeight(tower, near, [far, near])).toBeCloseTo(stackHeight(tower, far, [far]));
   });
 
-  it.each(STACK_LEVERS)('rises through the working stroke of %s', (name) => {
-    const machine = equipment[name]();
+  it.each(Object.entries(STACK_LEVERS))('rises through the working stroke of %s', (_, build) => {
+    const machine = build();
     expect(stackRise(machine, [handsAt(machine.start), handsAt(machine.end)])).toBeGreaterThan(8);
   });
 
@@ -63,15 +68,18 @@ describe('a weight stack', () => {
 });
 
 describe('a lever', () => {
-  it.each([...STACK_LEVERS, 'tBar'])('of %s keeps its grips in the hands, wherever the machine stands', (name) => {
-    const machine = equipment[name]({ at: [40, -25], turn: 70 });
-    for (const share of [0, 0.4, 1]) {
-      const near = new Vector3(...machine.start).lerp(new Vector3(...machine.end), share);
-      const body = gripping((side) => machine.handle.locate(near, side).point);
-      const pieces = machine.moving(body, [body]);
-      for (const side of SIDES) expect(depthInGrip(pieces, body.grip(side).point)).toBeCloseTo(HANDLE_RADIUS);
-    }
-  });
+  it.each(Object.entries({ ...STACK_LEVERS, tBar }))(
+    'of %s keeps its grips in the hands, wherever the machine stands',
+    (_, build) => {
+      const machine = build({ at: [40, -25], turn: 70 });
+      for (const share of [0, 0.4, 1]) {
+        const near = new Vector3(...machine.start).lerp(new Vector3(...machine.end), share);
+        const body = gripping((side) => machine.handle.locate(near, side).point);
+        const pieces = machine.moving(body, [body]);
+        for (const side of SIDES) expect(depthInGrip(pieces, body.grip(side).point)).toBeCloseTo(HANDLE_RADIUS);
+      }
+    },
+  );
 
   it.each(['level', 'incline', 'decline'])('of the %s chest press swings through both ends of its stroke', (path) => {
     const { handle, start, end } = chestPress({ path });

@@ -1,4 +1,3 @@
-import type { Vector3 } from 'three';
 import { cable, leaving, pulley, PULLEY_RADIUS } from '../parts/rigging';
 import { along, beam, capsule, soft, towards, UP, vec, type Point } from '../parts/solids';
 import type { Drive } from '../parts/stack';

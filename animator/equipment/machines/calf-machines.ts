@@ -1,5 +1,5 @@
 import { loose, plane, riding, spot } from '../parts/contacts';
-import { crossFoot, post, skid, tie } from '../parts/frame';
+import { crossFoot, skid, tie } from '../parts/frame';
 import { placed, type Placement } from '../parts/placement';
 import { loadedSleeve } from '../parts/plates';
 import { cable, pulley } from '../parts/rigging';

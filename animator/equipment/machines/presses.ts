@@ -95,7 +95,7 @@ export const seatedDip = (options: Placement = {}) =>
     start: [29, 67, -2],
     end: [28, 44, 0],
     pivotNear: [28, 50, -66],
-    gripAxis: [0, -0.4, -1],
-    tip: [3, -6, -15],
+    gripAxis: [0, -0.7, -1],
+    tip: [3, -8, -14],
     crank: [0, -4, 13],
   });

@@ -16,7 +16,7 @@ const ARM = ON_SHOULDERS + 9;
 /** Pads that rest on the shoulders, on arms from a carriage that is `root` in front of the trunk. */
 export function shoulderYoke(at: TrunkAxes, root: number) {
   const up = towards(at(0, 0, 0), at(0, 1, 0));
-  const gripAxis = towards(at(0, 0, 0), at(0, 2, -1));
+  const gripAxis = towards(at(0, 0, 0), at(0, 1, -1));
   const arm = [at(PAD_X, ON_SHOULDERS, root), at(PAD_X, ARM, root), at(PAD_X, ARM, root < 0 ? 10 : -10)];
   return {
     pieces: pair(...pad(at(PAD_X, ON_SHOULDERS, -2), up.clone().negate(), 11, 22), ...beams(arm, { width: 4 })),
