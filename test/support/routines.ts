@@ -11,16 +11,14 @@ export const test = base.extend({
     const timer = page.getByRole('timer');
     const heading = (name) => page.getByRole('heading', { level: 1, name, exact: true });
     const playingVideos = () =>
-      page
-        .locator('video')
-        .evaluateAll((videos) =>
-          videos
-            .filter((video) => !video.paused && video.currentTime > 0)
-            .map((video) => ({
-              timeSec: video.currentTime,
-              mirrored: video.closest('[style*="scaleX(-1)"]') !== null,
-            })),
-        );
+      page.locator('video').evaluateAll((videos) =>
+        videos
+          .filter((video) => !video.paused && video.currentTime > 0)
+          .map((video) => ({
+            timeSec: video.currentTime,
+            mirrored: video.closest('[style*="scaleX(-1)"]') !== null,
+          })),
+      );
 
     const routines = {
       timer,
@@ -56,7 +54,10 @@ export const test = base.extend({
       async skipTo(target) {
         while (!(await target.isVisible())) await app.button('Skip').click();
       },
-      expectPlaying: (video = {}) => expect.poll(playingVideos).toEqual([expect.objectContaining(video)]),
+      async expectPlaying(video = {}) {
+        await expect.poll(playingVideos).toEqual([expect.objectContaining(video)]);
+        expect(await page.locator('video').count()).toBeLessThanOrEqual(2);
+      },
     };
     await run(routines);
   },

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,7 +10,9 @@ import { useKeys } from '../hooks/useKeys';
 import { usePlayerExit } from '../hooks/usePlayerExit';
 import { usePlayerSizes } from '../hooks/usePlayerSizes';
 import { useRecentRecord } from '../hooks/useRecentRecord';
+import { useRun } from '../hooks/useRun';
 import { useSession } from '../hooks/useSession';
+import { questionOf } from '../run';
 import { CountdownRing } from './CountdownRing';
 import { PlayerControls } from './PlayerControls';
 import { PlayerQuestion } from './PlayerQuestion';
@@ -27,12 +29,15 @@ export function Player({ routine }: { routine: Routine }) {
   useRecentRecord(store, routine.id);
   const { askToLeave, leave } = usePlayerExit(store, routine.id);
   useKeys(store, { m: toggleMuted, escape: askToLeave });
+  const isAsking = useRun(store, (run) => questionOf(run) !== undefined);
+  // In a browser, a dialog hides the controls behind it from screen readers but leaves them focusable.
+  const behindDialog: object | undefined = Platform.select({ web: { inert: isAsking } });
   const gutter = isCompact ? 'px-4' : 'px-5';
 
   return (
     <View role="main" aria-label={routine.title} className="flex-1 bg-ground" style={{ paddingBottom: insets.bottom }}>
       <View className="flex-1 overflow-hidden rounded-b-[28px] bg-stage" style={{ paddingTop: insets.top }}>
-        <View className="flex-row items-center gap-1 px-2 pt-2">
+        <View className="flex-row items-center gap-1 px-2 pt-2" {...behindDialog}>
           <IconButton icon="close" label="Close" variant="ghost" iconSize={26} onPress={askToLeave} />
           <RoutineProgress store={store} />
           <IconButton
@@ -54,7 +59,9 @@ export function Player({ routine }: { routine: Routine }) {
       </View>
       <View className={classes('w-full max-w-[760px] self-center', gutter)}>
         <StepCaption store={store} />
-        <PlayerControls store={store} routine={routine} />
+        <View {...behindDialog}>
+          <PlayerControls store={store} routine={routine} />
+        </View>
       </View>
       <PlayerQuestion store={store} onLeave={leave} />
     </View>
