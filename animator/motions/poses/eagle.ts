@@ -7,7 +7,7 @@ const footByCalf: Places = { kneeL: { x: 5 }, ankleR: { from: 'shinL', x: 9, y: 
 export const motion: Motion = {
   range: 'advanced',
   lit: { 'upper-back': 'both', 'rear-shoulder': 'both' },
-  view: { around: 42, above: 8 },
+  view: { around: 26, above: 8 },
   keys: [
     { name: 'knees bent', base: feetTogether(), pose: { lean: 16, knee: 42 } },
     {

@@ -21,14 +21,14 @@ export const motion: Motion = {
     {
       name: 'leg reaching back',
       through: true,
-      seconds: 0.8,
-      pose: { lean: 82, lowerFlex: 14, upperFlex: 6, kneeL: 58, hipFlexR: 80, kneeR: 88, ankleR: 5 },
+      seconds: 0.95,
+      pose: { lean: 82, lowerFlex: 14, upperFlex: 6, kneeL: 52, hipFlexR: 98, kneeR: 98, ankleR: 10 },
       place: { ballR: 'free', pelvis: { x: 3 } },
     },
     {
       name: 'toes down',
       seconds: 1.1,
-      pose: { lowerFlex: 4, upperFlex: 2, kneeR: 25, ankleR: 15 },
+      pose: { lowerFlex: 4, upperFlex: 2, kneeR: 25, ankleR: 22 },
       place: {
         ballR: { on: floor, x: -9, z: -72, points: 'forward' },
         chest: { x: 1 },
@@ -45,7 +45,7 @@ export const motion: Motion = {
     },
     {
       name: 'looking ahead',
-      seconds: 1.1,
+      seconds: 0.95,
       pose: { lowerFlex: 4, upperFlex: -8, neckFlex: -32 },
       place: { chest: { x: 1 }, kneeL: { x: 7, z: 44 }, pelvis: { x: 0 } },
     },

@@ -1,7 +1,7 @@
 import { skinOf, standing, type Motion } from '../../motion';
 
 export const motion: Motion = {
-  view: { around: 35, above: 14 },
+  view: { around: 46, above: 18 },
   keys: [
     { name: 'standing', base: standing({ x: 21, toesOut: 30 }) },
     {

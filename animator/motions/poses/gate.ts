@@ -13,13 +13,13 @@ export const motion: Motion = {
       effort: 0.1,
       pose: {
         ...{ tilt: -14, lowerSide: 12, armRaise: 50, armTurn: -6 },
-        ...{ hipFlexL: 45, hipOutL: 48, hipTurnL: 18, kneeL: 118, ankleL: -35 },
+        ...{ hipFlexL: 48, hipOutL: 54, hipTurnL: 14, kneeL: 104, ankleL: -38 },
       },
       place: { kneeL: 'free', instepL: 'free', pelvis: { x: -12 } },
     },
     {
       name: 'leg long',
-      seconds: 1.1,
+      seconds: 1.2,
       effort: 0.3,
       pose: { ...armsLevel, turn: 8, lean: 5, tilt: 0, lowerSide: 0, lowerFlex: -4, upperTwist: -8, kneeL: 3 },
       place: { footL: { on: floor, x: 83, z: 10, points: heading(75) } },

@@ -3,8 +3,8 @@ import { feetTogether } from '../shared/standing-poses';
 
 /** Placed by wrists and fingertips, so that the joined palms turn with the chest. */
 const palmsTogether: Places = {
-  wrist: { rides: 'chest', x: 1.8, y: -3, z: 21 },
-  fingertips: { rides: 'chest', x: 0.7, y: 13, z: 26 },
+  wrist: { rides: 'chest', x: 1.4, y: -3, z: 21 },
+  fingertips: { rides: 'chest', x: 0.1, y: 13, z: 26 },
   elbow: { rides: 'chest', x: 27.5 },
 };
 
