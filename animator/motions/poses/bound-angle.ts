@@ -8,9 +8,9 @@ export const motion: Motion = {
     {
       name: 'sitting',
       base: sittingOnFloor({ kneesBent: true }),
-      pose: { lean: -20, lowerFlex: 18, hipOut: 18, armRaise: 35, armPlane: 60, elbow: 80 },
+      pose: { lean: -22, lowerFlex: 20, upperFlex: 8, hipOut: 18, armPlane: 45 },
       place: {
-        instep: { ...soles(60), x: 6, faces: [-0.3, -1, 0] },
+        instep: { ...soles(62), x: 6, faces: [-0.3, -1, 0] },
         hand: { from: 'knee', x: 1, y: 6.5, z: 1, faces: 'down' },
       },
       hands: 'cup',

@@ -30,7 +30,6 @@ export const motion: Motion = {
       name: 'forearm stand',
       seconds: 1.5,
       pose: { lean: 186, lowerFlex: -6, upperFlex: -12, neckFlex: -45, hipFlex: 3, hipOut: -2.5, knee: 0 },
-      place: { shoulder: { z: 50 } },
     },
   ],
   view: { around: 102, above: 6 },

@@ -48,7 +48,6 @@ export const motion: Motion = {
         knee: 0,
         ankle: -55,
       },
-      place: { shoulder: { z: 52 } },
     },
   ],
   view: { around: 106, above: 6 },
