@@ -34,9 +34,8 @@ export const motion: Motion = {
     {
       name: 'right arm up',
       through: true,
-      seconds: 0.7,
-      pose: { armRaiseR: 150, armPlaneR: 25, elbowR: 55, armRaiseL: 45, armPlaneL: -35, armTurnL: -15, elbowL: 40 },
-      place: { fistR: { x: -24, z: -22 } },
+      seconds: 0.8,
+      pose: { armRaiseR: 152, armPlaneR: 28, armTurnR: 82, armRaiseL: 45, armPlaneL: -35, armTurnL: -15, elbow: 50 },
     },
     {
       name: 'hand behind the head',

@@ -37,10 +37,10 @@ export const motion: Motion = {
       name: 'left foot lifted',
       through: true,
       seconds: 0.9,
-      pose: { ...rightUp, hipOutL: 32, hipTurnL: 109, kneeL: 116, ankleL: -45 },
+      pose: { ...rightUp, hipOutL: 32, hipTurnL: 109, kneeL: 118, ankleL: -50 },
       place: { instepL: 'free', handR: { x: -40, y: 18, z: 26 } },
     },
-    { name: 'both feet up', seconds: 1, pose: bothUp },
+    { name: 'both feet up', seconds: 1, pose: { ...bothUp, hipTurnL: 109, kneeL: 141, ankleL: -50, shinTurnL: 6 } },
     {
       name: 'lotus',
       seconds: 1.4,

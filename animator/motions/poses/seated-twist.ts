@@ -42,7 +42,7 @@ export const motion: Motion = {
         elbowR: 70,
         pronateR: 90,
       },
-      place: { handR: 'free' },
+      place: { handR: 'free', kneeL: { x: -9 } },
       hands: { R: 'prayer' },
     },
     {
