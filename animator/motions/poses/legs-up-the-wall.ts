@@ -1,10 +1,10 @@
-import { lyingOnBack, wall, type Motion } from '../../motion';
+import { lyingOnBack, mat, wall, type Motion } from '../../motion';
 import { armsRestingOpen } from '../shared/resting';
 
 const support = wall({ side: 'front', distance: 22 });
 
 export const motion: Motion = {
-  props: [support],
+  props: [support, mat({ at: [0, -70], length: 183 })],
   keys: [
     {
       name: 'knees in',
@@ -18,7 +18,7 @@ export const motion: Motion = {
       pose: { lean: -90, lowerFlex: 3, knee: 3, hipOut: 0, hipTurn: 6, ankle: -15 },
       place: { heel: { on: support.face, x: 9 } },
     },
-    { name: 'palms up', seconds: 1.7, ...armsRestingOpen(33) },
+    { name: 'palms up', seconds: 1.7, ...armsRestingOpen(44) },
   ],
   view: { around: 104, above: 16 },
 };
