@@ -9,9 +9,8 @@ import { CLIP_SIZE } from './look';
 
 const COLOUR = '-color_range tv -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1';
 const INPUT = `-f rawvideo -pix_fmt yuv420p -s ${CLIP_SIZE.width}x${CLIP_SIZE.height} -r ${FRAMES_PER_SECOND} -i -`;
-const H264 = '-c:v libx264 -threads 1 -preset veryfast -level 4.0';
-const TUNING =
-  'bframes=5:subme=4:trellis=1:weightp=0:rc-lookahead=20:aq-strength=0.5:chroma-qp-offset=-2:keyint=600:scenecut=0';
+const H264 = '-c:v libx264 -threads 1 -preset slow -level 4.0';
+const TUNING = 'bframes=5:b-adapt=0:psy-rd=0.4:aq-strength=0.5:weightp=0:keyint=600:scenecut=0';
 
 export interface Encoding {
   frameCount: number;

@@ -12,7 +12,7 @@ import type { Studio } from './studio';
 const POSTER = square(720);
 const THUMBNAIL = square(288);
 const COVER = { width: 960, height: 600 };
-const CRF = 28;
+const CRF = 29;
 /** A hold is looked at longest and hardly moves, so a finer picture costs little. */
 const HOLD_CRF = 25;
 /** Pictures kept for a later showing, at 1.75 MB each. */

@@ -1,6 +1,8 @@
+import { greatest } from 'd3-array';
 import { BufferAttribute, Matrix4, Vector3 } from 'three';
 import { catalogue } from '../../../src/data/catalogue';
 import type { BodyMasks } from '../../../src/data/media-types';
+import type { BodyFrame } from '../../../src/data/schema';
 import type { Figure } from '../../figure/figure';
 import type { Frame } from '../../motion/performance';
 import { digitRotations } from '../../rig/hand-shapes';
@@ -47,11 +49,15 @@ function cameraRound(figure: Figure, { stance }: Frame) {
   });
 }
 
-function bestAngle(views: readonly { angleDeg: number; pixelCounts: Uint32Array }[], label: number) {
-  const scores = views.map(
+type CountedView = BodyFrame & { pixelCounts: Uint32Array };
+
+function bestAngle(views: readonly CountedView[], muscleId: string, label: number) {
+  const region = catalogue.muscles.find(({ id }) => id === muscleId)?.region;
+  const facing = views.filter(({ side }) => region === 'both' || side === region);
+  return greatest(
+    facing,
     ({ angleDeg, pixelCounts }) => pixelCounts[label] * (angleDeg % 180 ? 1 : SQUARE_VIEW_FAVOUR),
-  );
-  return views[scores.indexOf(Math.max(...scores))].angleDeg;
+  )!.angleDeg;
 }
 
 /** Saves the pictures of the turning body, and its masks from the same cameras. */
@@ -64,8 +70,9 @@ export async function renderTurntable(studio: Studio, figure: Figure) {
   await studio.call('pose', frame);
 
   const frames: BodyMasks['frames'] = {};
-  const views: { angleDeg: number; pixelCounts: Uint32Array }[] = [];
-  for (const { angleDeg, imageAsset, maskAsset } of catalogue.bodyFrames) {
+  const views: CountedView[] = [];
+  for (const bodyFrame of catalogue.bodyFrames) {
+    const { angleDeg, imageAsset, maskAsset } = bodyFrame;
     const camera = cameraAt(angleDeg);
     const picture = pictureOf(await studio.call('cutOut', camera, SHARP), SHARP);
     await save(bodyFile(imageAsset, 'sharp'), await picture.clone().webp({ quality: 86 }).toBuffer());
@@ -77,9 +84,9 @@ export async function renderTurntable(studio: Studio, figure: Figure) {
     frames[maskAsset] = { runs: runsOf(labels), outlines: Object.fromEntries(outlines) };
     const pixelCounts = new Uint32Array(muscleIds.length + 1);
     labels.data.forEach((label) => pixelCounts[label]++);
-    views.push({ angleDeg, pixelCounts });
+    views.push({ ...bodyFrame, pixelCounts });
   }
 
-  const bestAngleDeg = Object.fromEntries(muscleIds.map((id, i) => [id, bestAngle(views, i + 1)]));
+  const bestAngleDeg = Object.fromEntries(muscleIds.map((id, i) => [id, bestAngle(views, id, i + 1)]));
   await save(MASKS_FILE, JSON.stringify({ ...MASK, muscleIds, bestAngleDeg, frames } satisfies BodyMasks));
 }

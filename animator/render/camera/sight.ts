@@ -102,20 +102,20 @@ function tally(
   { primary, onHead }: Subject,
   counted: readonly boolean[],
 ): Sight {
-  let [muscle, skin, hidden] = [0, 0, 0];
+  const sight = { muscle: 0, skin: 0, hidden: 0 };
   for (let i = 0, at = 0; i < area.length; i++, at += 3) {
     const seen = area[i] * (x * normal[at] + y * normal[at + 1] + z * normal[at + 2]);
     if (seen <= 0 || !counted[i]) continue;
     const front = x * position[at] + y * position[at + 1] + z * position[at + 2] + SAME_SURFACE;
     if (skinDepths[cells[i]] > front) continue;
     if (propDepths[cells[i]] > front) {
-      hidden += onHead[i] ? HEAD_WEIGHT * seen : seen;
+      sight.hidden += onHead[i] ? HEAD_WEIGHT * seen : seen;
     } else {
-      skin += seen;
-      if (primary[i]) muscle += seen;
+      sight.skin += seen;
+      if (primary[i]) sight.muscle += seen;
     }
   }
-  return { muscle, skin, hidden };
+  return sight;
 }
 
 /** One sight for each glimpse, of the samples that are `counted`. */
