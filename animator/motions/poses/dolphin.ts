@@ -20,8 +20,7 @@ export const motion: Motion = {
     {
       name: 'dolphin',
       seconds: 1.6,
-      pose: { lean: 140, lowerFlex: 0, upperFlex: -4, neckFlex: -2, shrug: 14, knee: 3, ankle: 24 },
-      place: { shoulder: { z: 40 } },
+      pose: { lean: 140, lowerFlex: 0, upperFlex: -4, neckFlex: -2, shrug: 14, elbow: 71, knee: 3, ankle: 24 },
     },
   ],
   view: { around: 100, above: 8 },

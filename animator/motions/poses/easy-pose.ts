@@ -40,7 +40,7 @@ export const motion: Motion = {
       pose: { lean: -8, lowerFlex: 6, neckFlex: 6, hipFlex: 99, ...handsOverThighs },
       place: { hand: 'free' },
     },
-    { name: 'easy pose', seconds: 0.9, base: crossLegged(), place: { head: { x: 0, z: 0 } } },
+    { name: 'easy pose', seconds: 0.9, base: crossLegged(), pose: { lean: -2, lowerFlex: 2, tilt: 0 } },
   ],
   view: { around: 34, above: 17 },
 };

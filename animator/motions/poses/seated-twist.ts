@@ -62,7 +62,6 @@ export const motion: Motion = {
       },
       place: {
         elbowR: { on: skinOf('kneeL', 'out', -3) },
-        forearmR: { points: [0.15, 1, 0.25] },
       },
     },
   ],

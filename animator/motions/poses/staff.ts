@@ -17,8 +17,7 @@ export const motion: Motion = {
     {
       name: 'staff',
       seconds: 1.6,
-      pose: { lean: -2, lowerFlex: 2, upperFlex: 0, knee: 0, hipOut: -2, ankle: 10, neckFlex: 2, shrug: -13, elbow: 3 },
-      place: { chest: { z: -1 } },
+      pose: { lean: 1, lowerFlex: 2, upperFlex: 0, knee: 0, hipOut: -2, ankle: 10, neckFlex: 2, shrug: -13, elbow: 3 },
     },
   ],
   view: { around: 104, above: 10 },
