@@ -1,10 +1,9 @@
 import type { Figure } from '../figure/figure';
 import { bodyView } from '../rig/body-view';
-import { JOINT } from '../rig/joints';
 import { mix } from '../rig/maths';
 import { SIDES } from '../rig/skeleton';
-import { PosedBody } from '../solver/posed-body';
 import { skinSamplesOf } from '../solver/skin-samples';
+import { breathedIn } from './breathed-in';
 import { MotionError, type Key } from './language';
 import type { Movement } from './library';
 import { matUnder } from './mat-under';
@@ -12,7 +11,7 @@ import { pathThrough } from './path';
 import type { LitMuscle, Performance } from './performance';
 import { Scene } from './scene';
 import { scriptOf } from './script';
-import { solveKeys, type SolvedKey } from './solve-keys';
+import { solveKeys } from './solve-keys';
 import { timelineOf } from './timeline';
 
 function litMuscles({ primary, secondary, sided, motion: { lit } }: Movement): LitMuscle[] {
@@ -32,15 +31,6 @@ function litMuscles({ primary, secondary, sided, motion: { lit } }: Movement): L
 /** Effort rises from the first key to the last unless a key says otherwise. */
 const withEffort = (keys: readonly Key[]) => keys.map((key, i) => ({ effort: i / (keys.length - 1), ...key }));
 
-/** A held position at the top of an easy breath: the chest lifts and the stretch eases a little. */
-function breathedIn(held: SolvedKey): SolvedKey {
-  const angles = held.body.angles.slice();
-  angles[JOINT.upperFlex] -= 1.2;
-  angles[JOINT.neckFlex] += 0.6;
-  const key = { name: 'breath in', effort: 0.7, breath: { chest: 0.6, belly: 0.35 } };
-  return { ...held, key, misses: [], body: new PosedBody(held.body.samples, angles, held.digits) };
-}
-
 function performanceOf(movement: Movement, figure: Figure): Performance {
   const { motion, timing } = movement;
   const isCycle = motion.cycle || timing.kind === 'breathing';
@@ -51,7 +41,7 @@ function performanceOf(movement: Movement, figure: Figure): Performance {
   const scene = new Scene(motion, skinSamplesOf(figure));
   const written = solveKeys(scene, scriptOf({ ...motion, keys: withEffort(motion.keys) }));
   const { clips, cues = [] } = timelineOf(motion, timing);
-  const keys = timing.kind === 'hold' ? [...written, breathedIn(written[written.length - 1])] : written;
+  const keys = timing.kind === 'hold' ? [...written, breathedIn(scene, written)] : written;
   const path = pathThrough(scene, keys);
   const keyViews = written.map(({ body }) => bodyView(body.bones));
   const efforts = written.map(({ key }) => key.effort ?? 0);
