@@ -24,8 +24,8 @@ export function wall(options: Pick<Placement, 'at'> & { side: keyof typeof TURN;
 
 /** An open door frame across the stage. Its near `face`, which looks towards −z, is at z = 0. */
 export function doorway(options: Placement & { width?: number } = {}) {
-  const { width = 80 } = options;
-  const [half, height, trim, depth] = [width / 2, 205, 13, 12];
+  const { width = 86 } = options;
+  const [half, height, trim, depth] = [width / 2, 212, 7, 5];
   const fixed = [
     ...pair(box([trim, height, depth], [half + trim / 2, height / 2, depth / 2], 'wood')),
     box([width + 2 * trim + 3, trim, depth + 2], [0, height + trim / 2, depth / 2], 'wood'),

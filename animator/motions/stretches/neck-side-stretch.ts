@@ -3,7 +3,7 @@ import { skinOf, standing, type Motion } from '../../motion';
 export const motion: Motion = {
   keys: [
     { name: 'standing', base: standing() },
-    { name: 'arm out', through: true, seconds: 0.9, pose: { armRaiseR: 95, armPlaneR: 30, elbowR: 60 } },
+    { name: 'arm rising', through: true, seconds: 0.9, pose: { armRaiseR: 90, armPlaneR: 50, elbowR: 80 } },
     {
       name: 'hand on the head',
       seconds: 1.1,

@@ -1,0 +1,30 @@
+import { standing, wall, type Motion } from '../../motion';
+
+const support = wall({ side: 'left', distance: 61, at: [0, -15] });
+
+export const motion: Motion = {
+  props: [support],
+  always: { pose: { lean: 0, tilt: 0, lowerSide: 0, upperSide: 0, knee: 3 }, place: { pelvis: { x: 0, z: 2 } } },
+  keys: [
+    { name: 'standing', base: standing() },
+    {
+      name: 'reaching back',
+      through: true,
+      seconds: 0.9,
+      pose: { armRaiseL: 46, armPlaneL: -55, armTurnL: 45, elbowL: 22, pronateL: 35, wristL: -25, upperTwist: 5 },
+    },
+    {
+      name: 'palm on the wall',
+      seconds: 1,
+      pause: 0.2,
+      pose: { turn: 0, upperTwist: 5, neckTwist: 15, elbowL: 14 },
+      place: { handL: { on: support.face, y: 134, z: -42, points: 'back' } },
+    },
+    {
+      name: 'turned away',
+      seconds: 1.7,
+      pose: { turn: -6, lowerTwist: -3, upperTwist: -9, neckTwist: -25, elbowL: 2, shoulderForwardL: -14, shrugL: -4 },
+    },
+  ],
+  view: { around: -4, above: 20 },
+};
