@@ -79,6 +79,7 @@ test('Scenarios 2, 6 and 7: leaving the app, closing and resizing keep the item,
   await routines.play('neck', sidedAt(30));
   await routines.skipTo(routines.heading(SIDED));
   await routines.pass(5 + 30 + 13);
+  await routines.expectPlaying();
 
   await app.setInBackground(true);
   await routines.pass(600);
@@ -89,6 +90,7 @@ test('Scenarios 2, 6 and 7: leaving the app, closing and resizing keep the item,
   await routines.stopClock();
   await app.button('Resume').click();
   await expectRightAt(17);
+  await routines.expectPlaying();
 
   await app.button('Close').click();
   await page.clock.resume();
@@ -220,6 +222,7 @@ test('the keyboard drives Player, and a change of time is saved', async ({ app, 
   await expect(routines.timer).toHaveText('35');
   await page.keyboard.press('m');
   await expect(app.button('Unmute')).toBeVisible();
+  await routines.expectPlaying();
   await page.keyboard.press('Space');
   await expect(routines.text('Paused')).toBeVisible();
   await page.clock.resume();

@@ -13,7 +13,7 @@ export const test = base.extend({
     const playingVideos = () =>
       page.locator('video').evaluateAll((videos) =>
         videos
-          .filter((video) => !video.paused && video.currentTime > 0)
+          .filter((video) => !video.paused && video.currentTime > 0 && video.readyState >= video.HAVE_FUTURE_DATA)
           .map((video) => ({
             timeSec: video.currentTime,
             mirrored: video.closest('[style*="scaleX(-1)"]') !== null,
