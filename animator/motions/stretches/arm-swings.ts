@@ -23,5 +23,5 @@ export const motion: Motion = {
     },
     { ...mirrored(crossed), name: 'right arm on top' },
   ],
-  view: { around: 20, above: 14, focus: ['head', 'pelvis', 'handL', 'handR'] },
+  view: { around: 20, above: 14 },
 };

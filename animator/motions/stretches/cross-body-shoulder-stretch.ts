@@ -18,15 +18,8 @@ export const motion: Motion = {
       through: true,
       seconds: 0.6,
       pose: {
-        armRaiseL: 84,
-        armPlaneL: 116,
-        armTurnL: -40,
-        elbowL: 6,
-        armRaiseR: 30,
-        armPlaneR: 80,
-        armTurnR: -25,
-        elbowR: 75,
-        pronateR: 30,
+        ...{ armRaiseL: 84, armPlaneL: 116, armTurnL: -40, elbowL: 6 },
+        ...{ armRaiseR: 30, armPlaneR: 80, armTurnR: -25, elbowR: 75, pronateR: 30 },
       },
     },
     {

@@ -1,7 +1,7 @@
 import { floor, wall, type Motion } from '../../motion';
 import { facingWall } from '../shared/standing-stretches';
 
-const support = wall({ side: 'front', distance: 68, width: 170 });
+const support = wall({ side: 'front', distance: 68, width: 190, at: [25, 0] });
 
 export const motion: Motion = {
   props: [support],
@@ -32,5 +32,5 @@ export const motion: Motion = {
       place: { pelvis: { x: -4, z: 2 } },
     },
   ],
-  view: { around: -163, above: 8 },
+  view: { around: -156, above: 8 },
 };
