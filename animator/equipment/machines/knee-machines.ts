@@ -2,15 +2,19 @@ import { plane, rail, spot } from '../parts/contacts';
 import { crossFoot, post, tie } from '../parts/frame';
 import { placed, type Placement } from '../parts/placement';
 import { seatWithGrips } from '../parts/seating';
-import { along, beams, grip, pitched, tube, UP, vec, type Point } from '../parts/solids';
+import { along, beams, grip, pitched, tube, UP, type Point } from '../parts/solids';
 import { pair } from '../parts/tracks';
 import { padBetween } from '../parts/upholstery';
 import type { Piece } from '../prop';
 import { rollerArm, rotary } from './rotary';
 
-/** A roller just above the ankles: on the shins (−1) to straighten the knees, or behind them (1) to bend them. */
-function shinLever(knee: Point, sense: 1 | -1, frame: Piece[], stackZ: number) {
-  const below = (down: number, forward: number) => vec(knee).add(vec([0, -down, forward]));
+/**
+ * A roller just above the ankles: on the shins (−1) to straighten the knees, or behind them (1) to bend them. It is
+ * built for shins at `pitch`, and its stroke must stay within half a turn of that.
+ */
+function shinLever(knee: Point, sense: 1 | -1, frame: Piece[], stackZ: number, pitch = -90) {
+  const below = (down: number, forward: number) =>
+    along(along(knee, pitched(pitch), down), pitched(pitch + 90), forward);
   const lever = rollerArm(knee, sense < 0 ? below(34, 9.2) : below(35, -9));
   return rotary({ pivot: knee, driver: (body) => body.joint('footL'), rest: below(43, 1), lever, sense, frame, stackZ })
     .built;
@@ -56,19 +60,19 @@ export function lyingLegCurl(options: Placement = {}) {
     ...pair(
       ...tube(
         [
-          [0, 40, front.z],
-          [22, 40, front.z + 4],
-          [22, 40, 64],
+          [0, 30, front.z],
+          [22, 30, front.z + 4],
+          [22, 30, 87],
         ],
         1.5,
       ),
-      grip([22, 40, 64], [22, 48, 80]),
+      grip([22, 30, 87], [22, 48, 89]),
     ),
   ];
-  return placed('lying leg curl', options, shinLever(knee, 1, frame, 8), {
+  return placed('lying leg curl', options, shinLever(knee, 1, frame, 8, 180), {
     chestPad: plane('chest pad', ridge, pitched(78)),
     thighPad: plane('thigh pad', ridge, pitched(102)),
-    handle: rail('front grips', [22, 42.5, 69], [22, 45.5, 75]),
+    handle: rail('front grips', [22, 37.2, 87.8], [22, 42.6, 88.4]),
     hip: spot(hip),
     knee,
   });

@@ -1,20 +1,20 @@
-import { barbell, standing, type Motion } from '../../motion';
+import { barbell, squatRack, standing, type Motion } from '../../motion';
+import { barOnBack } from '../shared/leg-work';
 
 const bar = barbell({ plates: 'medium' });
 
 export const motion: Motion = {
-  props: [bar],
-  always: {
-    pose: { shoulderForward: -14, upperFlex: -6, lowerFlex: 0 },
-    place: { hand: { grip: bar.handle, thumb: 'in', rides: 'upperBack', x: 42, y: 8.5, z: -8 } },
-  },
+  props: [bar, squatRack({ at: [0, -45] })],
+  always: barOnBack(bar.handle),
   keys: [
     {
       name: 'standing',
       base: standing({ x: 19, toesOut: 20 }),
-      pose: { lean: 6, knee: 3 },
-      place: { forearm: { points: [0.15, 1, 0.3] } },
+      pose: { lean: 9, knee: 4, neckFlex: -2 },
+      place: { pelvis: { z: 3 } },
     },
-    { name: 'bottom', pose: { lean: 40, neckFlex: -10 }, place: { hip: { from: 'knee', y: -1 }, upperBack: { z: 8 } } },
+    { name: 'bottom', pose: { lean: 38, neckFlex: -14 }, place: { pelvis: { y: 45 }, knee: { x: 26, z: 21 } } },
   ],
+  view: { around: 40, above: 8 },
+  formView: { around: 122, above: 8 },
 };

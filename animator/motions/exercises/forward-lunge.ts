@@ -1,33 +1,27 @@
-import { floor, handsOnHips, mirrored, standing, type Key, type Motion } from '../../motion';
-
-const upright: Key = { name: 'standing', base: standing({ toesOut: 0 }), seconds: 0.7, pause: 0.15, effort: 0 };
-const stride: Key = {
-  name: 'stride',
-  through: true,
-  falling: true,
-  seconds: 0.8,
-  effort: 0.5,
-  pose: { lean: 6 },
-  place: { pelvis: { y: 80, z: 46 } },
-};
-const lunge: Key[] = [
-  upright,
-  {
-    ...stride,
-    place: { ...stride.place, footL: { on: floor, x: 11, z: 94, points: 'forward' }, ballR: { on: floor } },
-  },
-  {
-    name: 'bottom',
-    seconds: 0.8,
-    effort: 1,
-    pose: { lean: 5 },
-    place: { kneeR: { y: 10 }, shinL: { points: [0, -1, -0.1] } },
-  },
-  { ...stride, seconds: 0.7 },
-];
+import { floor, standing, type Motion } from '../../motion';
+import { akimbo, eachLegInTurn, flatBack, squareHips } from '../shared/leg-work';
 
 export const motion: Motion = {
   cycle: true,
-  always: { place: handsOnHips },
-  keys: [...lunge, ...lunge.map(mirrored)],
+  always: { pose: { ...flatBack, ...squareHips }, place: akimbo },
+  keys: eachLegInTurn(
+    { name: 'standing', base: standing({ toesOut: 0 }), pose: { lean: 2, knee: 6 } },
+    {
+      name: 'stride',
+      pose: { lean: 6, toesR: 42 },
+      place: {
+        pelvis: { x: 0, y: 79, z: 52 },
+        footL: { on: floor, x: 11, z: 94, points: 'forward' },
+        ballR: { on: floor },
+        knee: { x: 10.5 },
+      },
+    },
+    {
+      name: 'bottom',
+      pose: { lean: 6, toesR: 72 },
+      place: { pelvis: { x: 0, z: 57 }, kneeL: { x: 11 }, kneeR: { x: -10, y: 10 } },
+    },
+  ),
+  view: { around: -45, above: 8 },
+  formView: { around: 90, above: 8 },
 };

@@ -14,6 +14,6 @@ export const motion: Motion = {
   },
   keys: [
     { name: 'legs long', base: recliningOn(machine, { feet: false }), pose: { hipFlex: 80, knee: 14, ankle: -11 } },
-    { name: 'knees bent', pose: { hipFlex: 122, knee: 96, ankle: 28 } },
+    { name: 'knees bent', pose: { hipFlex: 122, knee: 96, ankle: 28 }, place: { knee: { x: 20 } } },
   ],
 };

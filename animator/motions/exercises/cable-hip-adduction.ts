@@ -1,0 +1,31 @@
+import { cableTower, standing, type Motion } from '../../motion';
+import { akimbo, flatBack } from '../shared/leg-work';
+
+const tower = cableTower({ attachment: 'cuff', height: 14, from: [88, 14] });
+
+export const motion: Motion = {
+  props: [tower],
+  lit: 'L',
+  always: {
+    pose: { ...flatBack, lean: 2, turn: 0, roll: 0, kneeR: 6, kneeL: 2, hipTurnL: 0, ankleL: 0 },
+    place: { ...akimbo, footL: 'free' },
+  },
+  keys: [
+    {
+      name: 'leg out',
+      effort: 0.3,
+      base: standing({ x: 7, toesOut: 3 }),
+      pose: { tilt: -4, lowerSide: 4, hipFlexL: 8, hipOutL: 27 },
+    },
+    {
+      name: 'in front',
+      through: true,
+      seconds: 0.85,
+      effort: 1,
+      pose: { tilt: -2, lowerSide: 2, hipFlexL: 19, hipOutL: 0 },
+    },
+    { name: 'across', seconds: 0.65, pause: 0.3, pose: { tilt: -1, lowerSide: 1, hipFlexL: 23, hipOutL: -19 } },
+  ],
+  view: { around: -35, above: 8 },
+  formView: { around: 8, above: 8 },
+};

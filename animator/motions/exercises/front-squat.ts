@@ -1,0 +1,36 @@
+import { barbell, squatRack, standing, type Motion } from '../../motion';
+
+const bar = barbell({ plates: 'medium' });
+
+export const motion: Motion = {
+  props: [bar, squatRack({ at: [0, -45] })],
+  always: {
+    hands: 'clasp',
+    pose: {
+      lowerFlex: 0,
+      upperFlex: -6,
+      shoulderForward: 14,
+      shrug: 0,
+      armPlane: 80,
+      armTurn: 50,
+      elbow: 143,
+      wrist: -76,
+    },
+    place: { hand: { grip: bar.handle, thumb: 'in', rides: 'chest', x: 31, y: 17, z: 7 } },
+  },
+  keys: [
+    {
+      name: 'standing',
+      base: standing({ x: 19, toesOut: 20 }),
+      pose: { lean: 1, knee: 4, armRaise: 80, neckFlex: 0 },
+      place: { pelvis: { z: 3 } },
+    },
+    {
+      name: 'bottom',
+      pose: { lean: 26, armRaise: 95, neckFlex: -14 },
+      place: { pelvis: { y: 41 }, knee: { x: 28, z: 24 } },
+    },
+  ],
+  view: { around: -42, above: 10 },
+  formView: { around: 64, above: 8 },
+};

@@ -1,0 +1,20 @@
+import { barbell, squatRack, standing, type Motion } from '../../motion';
+import { barOnBack } from '../shared/leg-work';
+
+const bar = barbell({ plates: 'small' });
+
+export const motion: Motion = {
+  props: [bar, squatRack({ at: [0, -45] })],
+  always: barOnBack(bar.handle),
+  keys: [
+    {
+      name: 'standing',
+      base: standing({ x: 13 }),
+      pose: { lean: 8, knee: 6, neckFlex: -2 },
+      place: { pelvis: { z: 3 } },
+    },
+    { name: 'bowed', pose: { lean: 72, knee: 24, neckFlex: -10 }, place: { pelvis: { z: -21 } } },
+  ],
+  view: { around: 122, above: 14 },
+  formView: { around: 80, above: 18 },
+};
