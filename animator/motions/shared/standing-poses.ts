@@ -1,5 +1,5 @@
 // What the standing yoga poses that face forward have in common.
-import { floor, palmsAtChest, skinOf, standing, type Key, type Places, type Posture } from '../../motion';
+import { floor, skinOf, standing, type Key, type Places, type Posture } from '../../motion';
 
 export const feetTogether = (z = 0): Posture => standing({ x: 6, z, toesOut: 2 });
 
@@ -15,7 +15,7 @@ export const armToCeiling = { armRaiseL: 94, armPlaneL: -12, armTurnL: 40, elbow
 
 /** Palms together at the breastbone with the elbows wide. Wants `hands: 'prayer'`. */
 export const palmsPressed: Places = {
-  hand: { ...palmsAtChest.hand, y: -5, z: 20 },
+  hand: { rides: 'chest', x: 0, y: -5, z: 20, faces: 'in', points: [0, 1, 0.45] },
   elbow: { rides: 'chest', x: 26 },
 };
 
