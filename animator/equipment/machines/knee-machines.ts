@@ -2,7 +2,7 @@ import { plane, rail, spot } from '../parts/contacts';
 import { crossFoot, post, tie } from '../parts/frame';
 import { placed, type Placement } from '../parts/placement';
 import { seatWithGrips } from '../parts/seating';
-import { along, beams, grip, pitched, tube, UP, type Point } from '../parts/solids';
+import { along, beams, grip, pitched, tube, UP, vec, type Point } from '../parts/solids';
 import { pair } from '../parts/tracks';
 import { padBetween } from '../parts/upholstery';
 import type { Piece } from '../prop';
