@@ -155,7 +155,7 @@ export function momentBetween(scene: Scene, keys: readonly SolvedKey[], moment: 
     constraints: [
       ...scene.contacts(kept, from.body),
       ...plantings(passage, kept),
-      ...(from === to ? [] : sharedAims(passage)),
+      ...sharedAims(passage),
       ...scene.solidity(kept),
     ],
   };

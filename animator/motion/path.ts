@@ -1,7 +1,8 @@
 // The figure's path through its keys. Waypoints are solved a few times a second and joined by a smooth curve, which
 // each frame then only has to touch up. No frame depends on another, so they can be solved in any order.
 import type { Angles } from '../rig/joints';
-import { solve } from '../solver/solve';
+import { mix, smoothstep } from '../rig/maths';
+import { evaluate, solve } from '../solver/solve';
 import { momentBetween } from './between';
 import { glide, secondsOf } from './glide';
 import type { Scene } from './scene';
@@ -42,7 +43,12 @@ export function pathThrough(scene: Scene, keys: readonly SolvedKey[]) {
     const last = waypoints.findLastIndex((waypoint) => waypoint.moment <= moment);
     const along = last + (moment - waypoints[last].moment) * waypoints[last].count;
     const wanted = problem.wanted.map((_, joint) => glide(paceAt, (index) => anglesAt(index)[joint], along));
-    const { body, misses } = solve({ ...problem, wanted });
+    const solved = solve({ ...problem, wanted });
+    // The touch-up fades out toward a key where the figure stops, or any strain left in that key would twitch there.
+    const progressFrom = [from.key.through ? 1 : moment % 1, to.key.through ? 1 : 1 - (moment % 1)];
+    const share = smoothstep(0, 1, Math.min(...progressFrom) * waypoints[last].count);
+    const faded = solved.body.angles.map((angle, joint) => mix(wanted[joint], angle, share));
+    const { body, misses } = share < 1 ? evaluate(problem, faded) : solved;
     return { body, misses: [...misses, ...balance(body)], from, to, progress };
   };
 }

@@ -29,7 +29,7 @@ const MOST_STEPS = 60;
 const LARGEST_STEP = 20;
 const SETTLED_STEP = 0.03;
 
-function evaluate({ samples, digits, wanted, stiffness, constraints, even }: Problem, trial: Angles): Solution {
+export function evaluate({ samples, digits, wanted, stiffness, constraints, even }: Problem, trial: Angles): Solution {
   const angles = even ? evened(trial) : trial;
   const body = new PosedBody(samples, angles, digits);
   const misses = constraints.flatMap((constraint) => constraint(body));
