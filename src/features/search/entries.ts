@@ -1,4 +1,4 @@
-import type { Muscle } from '@/data/schema';
+import type { Breathing, Muscle } from '@/data/schema';
 import { content } from '@/db/content';
 import { capitalise } from '@/lib/words';
 
@@ -19,8 +19,26 @@ export interface Entry {
 
 const ROUTINE_KINDS = { stretch: 'Stretching routine', yogaFlow: 'Yoga flow', breathing: 'Breathing exercise' };
 
-function namesOf({ name, otherNames, parentId }: Muscle): string[] {
-  return [name, ...otherNames, ...(parentId === null ? [] : namesOf(content.muscles.get(parentId)))];
+/** Parts of the body that people search for but that are no single muscle. */
+const REGIONS = {
+  Arms: ['biceps', 'triceps', 'forearms'],
+  Back: ['upper-back', 'lats', 'lower-back'],
+  Hips: ['glutes', 'abductors', 'hip-flexors', 'adductors'],
+  Legs: ['quads', 'hamstrings', 'calves'],
+};
+
+function otherNamesOf({ id, otherNames }: Muscle): string[] {
+  const regions = Object.entries(REGIONS).filter(([, muscleIds]) => muscleIds.includes(id));
+  return [...otherNames, ...regions.map(([region]) => region)];
+}
+
+function namesOf(muscle: Muscle): string[] {
+  const wholeNames = muscle.parentId === null ? [] : namesOf(content.muscles.get(muscle.parentId));
+  return [muscle.name, ...otherNamesOf(muscle), ...wholeNames];
+}
+
+function breathingNamesOf({ name, sanskritName, otherNames }: Breathing): string[] {
+  return [name, sanskritName, sanskritName.replace(/( pranayama)?$/i, ' Pranayama'), ...otherNames];
 }
 
 function entry(
@@ -39,7 +57,9 @@ export function listEntries(): Entry[] {
     if (role === 'primary') primaryIds.set(exerciseId, [...(primaryIds.get(exerciseId) ?? []), muscleId]);
   }
   return [
-    ...content.muscles.all.map((muscle) => entry('muscle', muscle, ['Muscle'])),
+    ...content.muscles.all.map((muscle) =>
+      entry('muscle', { ...muscle, otherNames: otherNamesOf(muscle) }, ['Muscle']),
+    ),
     ...content.exercises.all.map((exercise) =>
       entry('exercise', exercise, ['Exercise', exercise.equipment], primaryIds.get(exercise.id)),
     ),
@@ -58,7 +78,7 @@ export function listEntries(): Entry[] {
       // A breathing exercise has no page but its routine's.
       const breathingNames = (kind === 'breathing' ? items : [])
         .map(({ refId }) => content.breathing.get(refId))
-        .flatMap((breathing) => [breathing.name, breathing.sanskritName, ...breathing.otherNames]);
+        .flatMap(breathingNamesOf);
       return entry('routine', { id, name: title, otherNames: [...otherNames, ...breathingNames] }, [
         ROUTINE_KINDS[kind],
       ]);

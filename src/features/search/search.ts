@@ -26,6 +26,8 @@ function documentsOf(entry: Entry) {
     return {
       match: { ...entry, matchedName },
       signatures: signaturesOf(words),
+      // An entry's own name counts for more than its others, and a muscle leads on to everything that works it.
+      weight: (matchedName === entry.name ? 2 : 1) * (entry.kind === 'muscle' ? 4 : 1),
       name: unique(words.flatMap(termsOf)),
       spellings: unique([...words, ...pairs, asOneWord(words)]),
       about: unique(termsIn(about.join(' '))),
@@ -68,13 +70,16 @@ export function createSearch(entries: readonly Entry[]): (text: string) => Match
   const index = new MiniSearch({
     fields: ['name', 'spellings', 'about'],
     tokenize: (terms) => terms.split(' '),
-    searchOptions: { boost: { name: 4, spellings: 0.5, about: 1 } },
+    searchOptions: {
+      boost: { name: 4, spellings: 0.5, about: 1 },
+      boostDocument: (id: number) => documents[id].weight,
+    },
   });
   index.addAll(documents);
 
   function find(words: string[], queryFor: (word: string) => Query) {
     const queries = readingsOf(words).map((reading): Query => ({ combineWith: 'AND', queries: reading.map(queryFor) }));
-    return index.search({ combineWith: 'OR', queries }).map(({ id }) => documents[id]);
+    return index.search({ combineWith: 'OR', queries });
   }
 
   return (text) => {
@@ -86,10 +91,18 @@ export function createSearch(entries: readonly Entry[]): (text: string) => Match
     const found = spelt.length > 0 ? spelt : find(words, mistyped);
 
     const typed = signaturesOf(words);
-    const wholeNames = found.filter(({ signatures }) => signatures.some((signature) => typed.includes(signature)));
-    const ownNames = wholeNames.filter(({ match }) => match.matchedName === match.name);
+    // The very name comes first, then a name of which every word was found. Within a rank, the score decides.
+    const ranked = found.map(({ id, terms }) => {
+      const { match, signatures, name } = documents[id];
+      if (signatures.some((signature) => typed.includes(signature))) {
+        return { match, rank: match.matchedName === match.name ? 0 : 1 };
+      }
+      const complete = match.matchedName === match.name && name.split(' ').every((term) => terms.includes(term));
+      return { match, rank: complete ? 2 : 3 };
+    });
+
     const best = new Map<string, Match>();
-    for (const { match } of [...ownNames, ...wholeNames, ...found]) {
+    for (const { match } of ranked.sort((a, b) => a.rank - b.rank)) {
       if (!best.has(match.id)) best.set(match.id, match);
     }
     return [...best.values()];
