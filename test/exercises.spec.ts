@@ -16,12 +16,14 @@ const rowLabels = (page) =>
   );
 
 const videos = (page) =>
-  page.locator('video').evaluateAll((all) =>
-    all.map(({ src, paused, loop, ended, playbackRate, currentTime, parentElement }) => ({
-      ...{ src, paused, loop, ended, playbackRate },
-      moving: !paused && currentTime > 0.1,
-      mirrored: new DOMMatrix(getComputedStyle(parentElement).transform).a < 0,
-    })),
+  page.evaluate(() =>
+    [...document.querySelectorAll('video')].map(
+      ({ src, paused, loop, ended, playbackRate, currentTime, parentElement }) => ({
+        ...{ src, paused, loop, ended, playbackRate },
+        moving: !paused && currentTime > 0.1,
+        mirrored: new DOMMatrix(getComputedStyle(parentElement).transform).a < 0,
+      }),
+    ),
   );
 const movingVideos = async (page) => (await videos(page)).filter(({ moving }) => moving);
 

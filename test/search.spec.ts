@@ -16,6 +16,8 @@ test('Search leads to muscles and routines, and keeps its text on return', async
   await expect(field).toHaveValue('pecs');
 
   await app.button('Clear search').click();
+  await expect(page.getByRole('heading', { name: 'Good places to start' })).toBeVisible();
+  await field.fill('xylophone');
   await app.button('Sun salutation').click();
   await page
     .getByRole('button', { name: /Yoga flow$/ })

@@ -4,7 +4,7 @@ import { content } from '@/db/content';
 
 import { listEntries } from './entries';
 import { createSearch } from './search';
-import { SUGGESTIONS } from './suggestions';
+import { STARTER_IDS, SUGGESTIONS } from './suggestions';
 
 const entries = listEntries();
 const search = createSearch(entries);
@@ -93,6 +93,10 @@ test('a muscle and a kind of thing narrow each other', () => {
 test('a word that is spelt right is not taken for a typo', () => {
   expect(search('hack')).not.toEqual([]);
   expect(search('hack').filter(({ matchedName }) => !/hack/i.test(matchedName))).toEqual([]);
+});
+
+test('the entries shown before a search exist', () => {
+  expect(entries.map(({ id }) => id)).toEqual(expect.arrayContaining(STARTER_IDS));
 });
 
 test.each(Object.values(SUGGESTIONS).flat())('the suggestion "%s" finds something', (text) => {

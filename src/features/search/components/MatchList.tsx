@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { ColumnList } from '@/components/ui/column-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Heading } from '@/components/ui/text';
 
 import type { Match } from '../search';
 import { MatchRow } from './MatchRow';
@@ -34,15 +35,16 @@ export const MatchList = memo(function MatchList({ matches, searched, onSuggesti
       // In a browser, any scroll would take the focus out of the field.
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       automaticallyAdjustKeyboardInsets
+      ListHeaderComponent={
+        searched ? null : (
+          <Heading variant="fact" className="px-2 pt-3">
+            Good places to start
+          </Heading>
+        )
+      }
       ListEmptyComponent={
         <>
-          {searched && (
-            <EmptyState
-              icon="search-outline"
-              title="Nothing found"
-              message="Try fewer words, or the name of a muscle."
-            />
-          )}
+          <EmptyState icon="search-outline" title="Nothing found" message="Try fewer words, or the name of a muscle." />
           <Suggestions onChoose={onSuggestion} />
         </>
       }

@@ -2,10 +2,16 @@ import { useEffect, useMemo } from 'react';
 
 import { listEntries } from '../entries';
 import { createSearch, type Match } from '../search';
+import { STARTER_IDS } from '../suggestions';
 
 let search: ReturnType<typeof createSearch> | undefined;
 
 const catalogueSearch = () => (search ??= createSearch(listEntries()));
+
+const starters = (): Match[] =>
+  listEntries()
+    .filter(({ id }) => STARTER_IDS.includes(id))
+    .map((entry) => ({ ...entry, matchedName: entry.name }));
 
 /** What matches some text. The index is built just after Search first opens, so start-up does not pay for it. */
 export function useMatches(text: string): Match[] {
@@ -13,5 +19,5 @@ export function useMatches(text: string): Match[] {
     const building = setTimeout(catalogueSearch);
     return () => clearTimeout(building);
   }, []);
-  return useMemo(() => (text === '' ? [] : catalogueSearch()(text)), [text]);
+  return useMemo(() => (text === '' ? starters() : catalogueSearch()(text)), [text]);
 }
