@@ -11,7 +11,9 @@ export const test = base.extend({
       context.on('console', (message) => {
         if (['error', 'warning'].includes(message.type())) problems.push(`${message.type()}: ${message.text()}`);
       });
-      context.on('weberror', (failure) => problems.push(`uncaught: ${failure.error().stack}`));
+      context.on('weberror', (failure) =>
+        problems.push(`uncaught: ${failure.error().stack || failure.error().message}`),
+      );
       context.on('request', (request) => {
         const url = new URL(request.url());
         if (url.protocol !== 'data:' && url.origin !== baseURL) problems.push(`request: ${url}`);

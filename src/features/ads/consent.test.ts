@@ -1,6 +1,9 @@
 import { withConsent } from './consent';
 
-const network = () => ({ requestConsentIfRequired: jest.fn(async () => {}), isRewardedAvailable: jest.fn(async () => true) });
+const network = () => ({
+  requestConsentIfRequired: jest.fn(async () => {}),
+  isRewardedAvailable: jest.fn(async () => true),
+});
 
 test('consent is asked for once, however many ads follow', async () => {
   const vendor = network();

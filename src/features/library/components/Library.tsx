@@ -14,8 +14,17 @@ export function Library({ title, segments }: { title: string; segments: Record<s
   const options = Object.keys(segments).map((label) => ({ label, value: label }));
   const [segment, setSegment] = useState(options[0].value);
   return (
-    <Screen title={title} actions={<IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />}>
-      <SegmentedControl label="Show" options={options} value={segment} onChange={setSegment} className="mx-4 mb-3 max-w-[480px]" />
+    <Screen
+      title={title}
+      actions={<IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />}
+    >
+      <SegmentedControl
+        label="Show"
+        options={options}
+        value={segment}
+        onChange={setSegment}
+        className="mx-4 mb-3 max-w-[480px]"
+      />
       <View key={segment} className="flex-1">
         {segments[segment]}
       </View>

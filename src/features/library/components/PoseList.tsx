@@ -19,14 +19,20 @@ const posesAt = (levels: Level[]) =>
 export function PoseList() {
   const navigation = useAppNavigation();
   const [levels, setLevels] = useState<Level[]>([]);
-  const toggle = (level: Level) => setLevels(levels.includes(level) ? levels.filter((other) => other !== level) : [...levels, level]);
+  const toggle = (level: Level) =>
+    setLevels(levels.includes(level) ? levels.filter((other) => other !== level) : [...levels, level]);
 
   return (
     <>
       <View role="group" aria-label="Level">
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4 pb-1">
           {LEVELS.map((level) => (
-            <Chip key={level} label={capitalise(level)} selected={levels.includes(level)} onPress={() => toggle(level)} />
+            <Chip
+              key={level}
+              label={capitalise(level)}
+              selected={levels.includes(level)}
+              onPress={() => toggle(level)}
+            />
           ))}
         </ScrollView>
       </View>

@@ -31,11 +31,20 @@ export function SavedRoutines() {
   // The allowance is replaced at midnight, which turns "today" into "yesterday".
   useTable('dailyAllowance');
   const hearted = useTable('favourites').flatMap(({ routineId }) => entryFor(routineId));
-  const recent = latestRuns(useTable('recentRuns')).flatMap((run) => entryFor(run.routineId, describeRun(run, DateTime.now())));
+  const recent = latestRuns(useTable('recentRuns')).flatMap((run) =>
+    entryFor(run.routineId, describeRun(run, DateTime.now())),
+  );
 
   if (hearted.length + recent.length === 0) {
     const browse = () => navigation.navigate('Tabs', { screen: 'Stretch' });
-    return <EmptyState icon="heart-outline" title={HINT} message="Your recent routines will show here too." action={{ label: 'Browse routines', onPress: browse }} />;
+    return (
+      <EmptyState
+        icon="heart-outline"
+        title={HINT}
+        message="Your recent routines will show here too."
+        action={{ label: 'Browse routines', onPress: browse }}
+      />
+    );
   }
 
   return (
