@@ -5,18 +5,19 @@ const bar = barbell({ plates: 'medium' });
 export const motion: Motion = {
   props: [bar, squatRack({ at: [0, -45] })],
   always: {
-    hands: 'clasp',
+    hands: 'cup',
     pose: {
       lowerFlex: 0,
       upperFlex: -6,
       shoulderForward: 14,
       shrug: 0,
       armPlane: 80,
-      armTurn: 50,
+      armTurn: 45,
+      pronate: 150,
       elbow: 143,
-      wrist: -76,
+      wrist: -80,
     },
-    place: { hand: { grip: bar.handle, thumb: 'in', rides: 'chest', x: 31, y: 17, z: 7 } },
+    place: { hand: { grip: bar.handle, thumb: 'in', rides: 'chest', x: 29, y: 17, z: 7 } },
   },
   keys: [
     {
@@ -27,7 +28,7 @@ export const motion: Motion = {
     },
     {
       name: 'bottom',
-      pose: { lean: 26, armRaise: 95, neckFlex: -14 },
+      pose: { lean: 26, armRaise: 92, neckFlex: -14 },
       place: { pelvis: { y: 41 }, knee: { x: 28, z: 24 } },
     },
   ],

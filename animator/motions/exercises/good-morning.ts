@@ -4,7 +4,7 @@ import { barOnBack } from '../shared/leg-work';
 const bar = barbell({ plates: 'small' });
 
 export const motion: Motion = {
-  props: [bar, squatRack({ at: [0, -45] })],
+  props: [bar, squatRack({ at: [0, -15] })],
   always: barOnBack(bar.handle),
   keys: [
     {
@@ -15,6 +15,6 @@ export const motion: Motion = {
     },
     { name: 'bowed', pose: { lean: 72, knee: 24, neckFlex: -10 }, place: { pelvis: { z: -21 } } },
   ],
-  view: { around: 122, above: 14 },
-  formView: { around: 80, above: 18 },
+  view: { around: 122, above: 12 },
+  formView: { around: 78, above: 16 },
 };

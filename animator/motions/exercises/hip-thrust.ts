@@ -1,7 +1,7 @@
 import { adjustableBench, barbell, floor, heading, type Motion } from '../../motion';
 
 const bench = adjustableBench({ at: [20, -44], turn: 90 });
-const bar = barbell({ plates: 'medium', hipPad: true });
+const bar = barbell({ plates: 'small', hipPad: true });
 
 export const motion: Motion = {
   props: [bench, bar],
@@ -34,6 +34,6 @@ export const motion: Motion = {
       place: { pelvis: { x: 0, z: 0 }, hand: { y: 3, z: 12.5 }, elbow: { y: 51 } },
     },
   ],
-  view: { around: 73, above: 5 },
   formView: { around: -108, above: 30 },
+  view: { around: 76, above: 4 },
 };

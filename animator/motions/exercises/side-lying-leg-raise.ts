@@ -29,6 +29,6 @@ export const motion: Motion = {
     },
     { name: 'leg raised', pause: 0.3, pose: { hipOutL: 42 } },
   ],
-  view: { around: -155, above: 42, focus: ['lumbar1', 'pelvis', 'thighL', 'shinL', 'footL', 'toesL'] },
   formView: { around: -8, above: 20 },
+  view: { around: -148, above: 38 },
 };
