@@ -17,10 +17,11 @@ export const motion: Motion = {
       base: standing({ x: 7, toesOut: 3 }),
       pose: { tilt: -4, lowerSide: 4, hipFlexL: 8, hipOutL: 27 },
     },
+    { name: 'drawing in', through: true, seconds: 0.4, effort: 1, pose: { hipFlexL: 12, hipOutL: 19 } },
     {
       name: 'in front',
       through: true,
-      seconds: 0.85,
+      seconds: 0.45,
       effort: 1,
       pose: { tilt: -2, lowerSide: 2, hipFlexL: 19, hipOutL: 0 },
     },

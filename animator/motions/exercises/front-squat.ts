@@ -9,21 +9,21 @@ export const motion: Motion = {
     pose: {
       lowerFlex: 0,
       upperFlex: -6,
-      shoulderForward: 14,
+      shoulderForward: 18,
       shrug: 0,
       armPlane: 80,
       armTurn: 45,
       pronate: 150,
-      elbow: 143,
+      elbow: 141,
       wrist: -80,
     },
-    place: { hand: { grip: bar.handle, thumb: 'in', rides: 'chest', x: 29, y: 17, z: 7 } },
+    place: { hand: { grip: bar.handle, thumb: 'in', rides: 'chest', x: 29, y: 18, z: 6 } },
   },
   keys: [
     {
       name: 'standing',
       base: standing({ x: 19, toesOut: 20 }),
-      pose: { lean: 1, knee: 4, armRaise: 80, neckFlex: 0 },
+      pose: { lean: 1, knee: 4, armRaise: 76, neckFlex: 0 },
       place: { pelvis: { z: 3 } },
     },
     {
