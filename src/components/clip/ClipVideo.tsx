@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { AppState, Platform } from 'react-native';
 
 import type { Clip } from '@/data/media-types';
 
@@ -55,6 +55,22 @@ export function ClipVideo({ clip, playing, rate, loop = false, seek, onTime, onE
     if (!loop) onEnd?.();
   });
 
+  useLayoutEffect(() => {
+    if (!running) {
+      player.pause();
+      return;
+    }
+    // Setting the rate starts an iOS player, so it waits until the clip should play.
+    adjust(player, { loop, playbackRate: rate });
+    player.play();
+    // Phones pause every player in the background and do not start it again.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active' && (loop || player.currentTime < player.duration)) player.play();
+    });
+    return () => subscription.remove();
+  }, [player, running, loop, rate, seek?.id]);
+
+  // The seek follows play(): a browser leaves a play() made during a seek pending, and a pause then rejects it.
   const jump = useEffectEvent(() => {
     if (!seek) return;
     const currentTime = loop ? seek.toSec % clip.durationSec : Math.min(seek.toSec, clip.durationSec - FRAME_SEC);
@@ -72,21 +88,6 @@ export function ClipVideo({ clip, playing, rate, loop = false, seek, onTime, onE
     return () => adjust(player, { timeUpdateEventInterval: 0 });
   }, [player, timed]);
 
-  useEffect(() => {
-    if (!running) {
-      player.pause();
-      return;
-    }
-    // Setting the rate starts an iOS player, so it waits until the clip should play.
-    adjust(player, { loop, playbackRate: rate });
-    player.play();
-    // Phones pause every player in the background and do not start it again.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active' && (loop || player.currentTime < player.duration)) player.play();
-    });
-    return () => subscription.remove();
-  }, [player, running, loop, rate, seek?.id]);
-
   if (state === 'failed') return null;
   return (
     <VideoView
@@ -98,7 +99,8 @@ export function ClipVideo({ clip, playing, rate, loop = false, seek, onTime, onE
       playsInline
       // Android's default surface cannot be stacked, mirrored or rounded.
       surfaceType="textureView"
-      onFirstFrameRender={() => setState('ready')}
+      // A phone's player can be ready before it is listened to. A browser has a frame before it can play.
+      onFirstFrameRender={Platform.select({ native: () => setState('ready') })}
     />
   );
 }
