@@ -1,12 +1,14 @@
 // The figure's path through its keys. Waypoints are solved a few times a second and joined by a smooth curve, which
 // each frame then only has to touch up. No frame depends on another, so they can be solved in any order.
-import type { Angles } from '../rig/joints';
+import { JOINTS, type Angles } from '../rig/joints';
 import { mix, smoothstep } from '../rig/maths';
 import { evaluate, solve } from '../solver/solve';
 import { momentBetween } from './between';
 import { glide, secondsOf } from './glide';
 import type { Scene } from './scene';
 import type { SolvedKey } from './solve-keys';
+import { TOUCH_UP_STIFFNESS } from './stiffness';
+import { waypointSolver } from './waypoints';
 
 const WAYPOINTS_A_SECOND = 4.5;
 const FEWEST_WAYPOINTS = 3;
@@ -29,26 +31,20 @@ export function pathThrough(scene: Scene, keys: readonly SolvedKey[]) {
     seconds: waypointAt(index - 1).secondsToNext,
   });
 
-  function anglesAt(index: number) {
-    const waypoint = waypointAt(index);
-    if (!waypoint.angles) {
-      const { problem, steps, balance } = momentBetween(scene, keys, waypoint.moment);
-      waypoint.angles = solve({ ...problem, constraints: [...problem.constraints, ...steps, balance] }).body.angles;
-    }
-    return waypoint.angles;
-  }
+  const solveWaypoint = waypointSolver(scene, keys);
+  const anglesAt = (index: number) => (waypointAt(index).angles ??= solveWaypoint(waypointAt(index).moment).angles);
 
   return (moment: number) => {
     const { problem, balance, from, to, progress } = momentBetween(scene, keys, moment);
     const last = waypoints.findLastIndex((waypoint) => waypoint.moment <= moment);
-    const along = last + (moment - waypoints[last].moment) * waypoints[last].count;
+    const { count } = waypoints[last];
+    const along = last + (moment - waypoints[last].moment) * count;
     const wanted = problem.wanted.map((_, joint) => glide(paceAt, (index) => anglesAt(index)[joint], along));
-    const solved = solve({ ...problem, wanted });
-    // The touch-up fades out toward a key where the figure stops, or any strain left in that key would twitch there.
-    const progressFrom = [from.key.through ? 1 : moment % 1, to.key.through ? 1 : 1 - (moment % 1)];
-    const share = smoothstep(0, 1, Math.min(...progressFrom) * waypoints[last].count);
-    const faded = solved.body.angles.map((angle, joint) => mix(wanted[joint], angle, share));
-    const { body, misses } = share < 1 ? evaluate(problem, faded) : solved;
+    const touchedUp = solve({ ...problem, wanted, stiffness: TOUCH_UP_STIFFNESS });
+    // The touch-up fades out toward a key, where the constraints change, so that the figure cannot twitch there.
+    const share = smoothstep(0, 0.6, Math.abs(moment - Math.round(moment)) * count);
+    const faded = touchedUp.body.angles.map((angle, joint) => mix(wanted[joint], angle, share));
+    const { body, misses } = share < 1 ? evaluate(problem, faded) : touchedUp;
     return { body, misses: [...misses, ...balance(body)], from, to, progress };
   };
 }

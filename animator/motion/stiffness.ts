@@ -50,3 +50,6 @@ export const RESTING_STIFFNESS = JOINTS.map(({ name }) => BY_JOINT[name.replace(
 export const BETWEEN_STIFFNESS = RESTING_STIFFNESS.map((stiffness, joint) =>
   JOINTS[joint].name.length === 1 ? 0.03 : 0.06 + stiffness,
 );
+
+/** Stiff enough that only contacts and obstacles move a frame off its smooth curve. */
+export const TOUCH_UP_STIFFNESS = BETWEEN_STIFFNESS.map((stiffness) => stiffness * 4);
