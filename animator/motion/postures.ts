@@ -11,7 +11,7 @@ export const armsHanging = { armRaise: 11, armPlane: 0, armTurn: -12, elbow: 12,
 
 export const handsOnHips: Places = {
   hand: { on: skinOf('pelvis', [1, 0, 0.25], 8) },
-  elbow: { rides: 'pelvis', x: 39, z: -14 },
+  elbow: { rides: 'pelvis', z: -11 },
 };
 export const handsOnThighs: Places = { hand: { on: skinOf('thigh', [0.15, 0, 1], 4) } };
 /** Wants `hands: 'prayer'`. */

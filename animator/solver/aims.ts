@@ -31,7 +31,10 @@ export function isAt(part: BodyPart, wanted: readonly (number | undefined)[], or
     return axesOf(body, origin).flatMap((axis, i) => {
       const target = wanted[i];
       if (target === undefined) return [];
-      const levers = [lever(part.bone, anchor, axis), ...(origin ? [lever(origin.part.bone, anchor, axis, -1)] : [])];
+      const levers = [
+        lever(part.bone, anchor, axis),
+        ...(origin ? [lever(origin.part.bone, origin.turns ? anchor : body.anchor(origin.part), axis, -1)] : []),
+      ];
       const value = position[i] - target;
       return miss('position', `${part.name}'s ${'xyz'[i]} is ${value > 0 ? 'over' : 'under'}`, [{ value, levers }]);
     });
