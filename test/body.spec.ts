@@ -28,11 +28,11 @@ async function touch(page, point) {
   const send = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await send('touchStart', [finger]);
   return {
-    async turn(degrees, afterEachStep = async () => {}) {
+    async turn(degrees, afterEachStep = async (_x) => {}) {
       for (let step = 0; step < 6; step++) {
         finger.x += (pictureWidthIn(stage) * degrees) / 180 / 6;
         await send('touchMove', [finger]);
-        await afterEachStep();
+        await afterEachStep(finger.x);
       }
     },
     lift: () => send('touchEnd', []),
@@ -93,12 +93,17 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     await page.clock.pauseAt('2026-03-02T10:05:00Z');
 
     const finger = await touch(page, { x: 20, y: 300 });
-    await finger.turn(60, () => page.clock.runFor(20));
+    await page.evaluate(() => addEventListener('pointermove', ({ clientX }) => (window.fingerX = clientX), true));
+    // The clock moves on only once each move has arrived, so the flick's speed is the same on a busy machine.
+    await finger.turn(90, async (x) => {
+      await expect.poll(() => page.evaluate(() => window.fingerX ?? 0)).toBeCloseTo(x, 0);
+      await page.clock.runFor(20);
+    });
     await finger.lift();
     await page.clock.resume();
 
-    if (reducedMotion === 'reduce') await expect.poll(() => angleOf(page)).toBe(60);
-    else await expect.poll(() => angleOf(page)).toBeGreaterThan(90);
+    if (reducedMotion === 'reduce') await expect.poll(() => angleOf(page)).toBe(90);
+    else await expect.poll(() => angleOf(page)).toBeGreaterThan(120);
   });
 }
 
