@@ -45,7 +45,11 @@ export const motion: Motion = {
       name: 'lotus',
       seconds: 1.4,
       pose: { ...bothUp, lean: 0, lowerFlex: 0, upperFlex: 0, neckFlex: 1, armTurn: 35, pronate: 20, wrist: -15 },
-      place: { wrist: { on: skinOf('thigh', [-1, 0, 0.2], 10) } },
+      place: {
+        wrist: { on: skinOf('thigh', [-1, 0, 0.2], 10) },
+        chest: { from: 'pelvis', x: 0 },
+        head: { from: 'pelvis', x: 0 },
+      },
       hands: 'pinch',
     },
   ],

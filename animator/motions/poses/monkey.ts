@@ -1,6 +1,6 @@
 import { armsHanging, floor, type Motion } from '../../motion';
 
-const split = { lean: 38, hipFlexL: 126, hipFlexR: -46, kneeL: 2, kneeR: 6, ankleL: -25 };
+const split = { lean: 38, hipFlexL: 126, hipFlexR: -46, kneeL: 2, kneeR: 2, ankleL: -25, ankleR: -62 };
 const upright = { ...split, lowerFlex: -28, upperFlex: -12, neckFlex: 0, elbow: 4, pronate: 90, wrist: 0 };
 const down = { x: 0, y: 11.5, z: 0 };
 

@@ -20,5 +20,5 @@ export const motion: Motion = {
       pose: { lean: 1, lowerFlex: 2, upperFlex: 0, knee: 0, hipOut: -2, ankle: 10, neckFlex: 2, shrug: -13, elbow: 3 },
     },
   ],
-  view: { around: 104, above: 10 },
+  view: { around: 118, above: 10 },
 };
