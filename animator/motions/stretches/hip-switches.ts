@@ -1,0 +1,14 @@
+import { mirrored, type Key, type Motion } from '../../motion';
+import { kneesToLeft, leaningOnHands, wideMat } from '../shared/floor-stretches';
+
+const left: Key = { ...kneesToLeft, base: leaningOnHands, seconds: 1.2, pause: 0.4, effort: 1 };
+
+export const motion: Motion = {
+  props: [wideMat(14)],
+  keys: [
+    left,
+    { name: 'knees up', base: leaningOnHands, through: true, seconds: 1.2, effort: 0.3, place: { knee: { x: 28 } } },
+    { ...mirrored(left), name: 'knees to the right' },
+  ],
+  view: { around: -62, above: 28 },
+};
