@@ -80,7 +80,7 @@ export const shoulderPress = (options: Placement = {}) =>
     stackHeight: 170,
     lowPulleyX: 40,
     start: [37, 116, 7],
-    end: [28, 172, 1],
+    end: [28, 173.6, -1],
     pivotNear: [32, 136, -72],
     gripAxis: [1, 0, 0],
     tip: [14, 0, -2],

@@ -4,26 +4,28 @@ const bar = barbell({ plates: 'medium' });
 
 export const motion: Motion = {
   props: [bar],
-  always: { pose: { knee: 2, lowerFlex: 0 }, place: { hand: { grip: bar.handle, thumb: 'in' } } },
+  always: { pose: { knee: 2, lowerFlex: 0 }, place: { hand: { grip: bar.handle, thumb: 'in' }, pelvis: { z: 2 } } },
   keys: [
     {
       name: 'at the collarbones',
       base: standing({ x: 13 }),
-      pose: { lean: -2, upperFlex: -7, chinTuck: 10 },
-      place: { hand: { x: 29, y: 150, z: 14 }, forearm: { points: 'up' } },
+      pose: { lean: -2, upperFlex: -6, chinTuck: 10, shrug: -4, wrist: -22 },
+      place: { hand: { x: 29, y: 150, z: 12 }, forearm: { points: [0, 1, -0.05] } },
     },
     {
       name: 'past the face',
       through: true,
       seconds: 0.65,
-      pose: { lean: -2, upperFlex: -7, chinTuck: 14 },
-      place: { hand: { y: 174, z: 13 }, forearm: { points: [-0.25, 1, -0.15] } },
+      pose: { lean: -2, upperFlex: -6, chinTuck: 14, wrist: -14 },
+      place: { hand: { y: 174, z: 12 }, forearm: { points: [-0.3, 1, -0.28] } },
     },
     {
       name: 'overhead',
       seconds: 0.85,
-      pose: { lean: 1, upperFlex: -3, chinTuck: 0 },
-      place: { hand: { y: 213.5, z: 4 } },
+      pose: { lean: 1, upperFlex: -3, chinTuck: 0, elbow: 7, wrist: -10 },
+      place: { hand: { z: 5 } },
     },
   ],
+  view: { around: 20, above: 6 },
+  formView: { around: -58, above: 6 },
 };

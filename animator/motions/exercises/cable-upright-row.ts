@@ -1,0 +1,23 @@
+import { cableTower, standing, type Motion } from '../../motion';
+import { standingStill } from '../shared/shoulder-raises';
+
+const cable = cableTower({ attachment: 'rope', height: 14, from: [0, 50] });
+
+export const motion: Motion = {
+  props: [cable],
+  always: { pose: standingStill, place: { hand: { grip: cable.handle } } },
+  keys: [
+    {
+      name: 'at the thighs',
+      base: standing({ x: 14 }),
+      pose: { armRaise: 14, armPlane: 95, armTurn: -50, elbow: 10, pronate: 120, wristSide: -22 },
+    },
+    {
+      name: 'elbows level',
+      pause: 0.45,
+      pose: { armRaise: 86, armPlane: 14, armTurn: -36, elbow: 128, pronate: 105, wristSide: -22, shoulderForward: -6 },
+    },
+  ],
+  view: { around: 48, above: 20 },
+  formView: { around: -125, above: 8 },
+};

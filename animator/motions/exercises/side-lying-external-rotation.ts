@@ -1,0 +1,23 @@
+import { dumbbells, lyingOnSide, type Motion } from '../../motion';
+
+const weight = dumbbells({ side: 'L', weight: 'light' });
+const headOnArm = { armRaiseR: 160, armPlaneR: 75, armTurnR: 12, elbowR: 12, pronateR: 20, neckSide: -22 };
+const elbowOnWaist = { armRaiseL: 6, armPlaneL: 40, elbowL: 90, pronateL: 88, wristL: 0 };
+
+export const motion: Motion = {
+  props: [weight],
+  mat: true,
+  lit: 'L',
+  always: { pose: { ...headOnArm, ...elbowOnWaist, lean: 0, roll: 0, lowerTwist: 0, upperTwist: 0 } },
+  keys: [
+    {
+      name: 'at the stomach',
+      base: lyingOnSide(),
+      pose: { armTurnL: -42, hipFlex: 40, knee: 75, hipOutL: -6, hipTurnL: 6 },
+      place: { handL: { grip: weight.handle } },
+    },
+    { name: 'turned up', pause: 0.3, pose: { armTurnL: 68 } },
+  ],
+  view: { around: -145, above: 24, focus: ['head', 'lumbar1', 'chest2', 'handL'] },
+  formView: { around: -35, above: 20 },
+};
