@@ -20,6 +20,6 @@ export const motion: Motion = {
       place: { hand: { y: 85, z: 24 }, forearm: { points: [-0.15, -1, 0] } },
     },
   ],
-  view: { around: 28, above: 38 },
+  view: { around: 48, above: 48 },
   formView: { around: -62, above: 10 },
 };

@@ -11,6 +11,6 @@ export const motion: Motion = {
     barOverShoulders(recliningOn(bench), -49),
     { name: 'on the chest', pose: { wrist: -10 }, place: { hand: { y: 70, z: -35 }, forearm: { points: 'up' } } },
   ],
-  view: { around: -35, above: 48 },
-  formView: { around: 58, above: 22 },
+  view: { around: -35, above: 48, focus: ['head', 'pelvis', 'handL', 'handR'] },
+  formView: { around: 50, above: 22 },
 };

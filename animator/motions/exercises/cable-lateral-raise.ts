@@ -12,8 +12,8 @@ export const motion: Motion = {
   },
   keys: [
     { name: 'in front of the thigh', base: standing({ x: 15 }), pose: { armRaiseL: 12, armPlaneL: 95, armTurnL: -40 } },
-    { name: 'shoulder height', pause: 0.25, pose: { armRaiseL: 90, armPlaneL: 14, armTurnL: -16, shrugL: -5 } },
+    { name: 'shoulder height', pause: 0.25, pose: { armRaiseL: 92, armPlaneL: 14, armTurnL: -12, shrugL: -5 } },
   ],
-  view: { around: 38, above: 16 },
-  formView: { around: 8, above: 6 },
+  view: { around: 24, above: 10 },
+  formView: { around: -12, above: 6 },
 };

@@ -1,7 +1,7 @@
 import { cableTower, standing, type Motion } from '../../motion';
 import { standingStill } from '../shared/shoulder-raises';
 
-const cable = cableTower({ attachment: 'rope', height: 14, from: [0, 50] });
+const cable = cableTower({ attachment: 'rope', height: 14, from: [0, 58] });
 
 export const motion: Motion = {
   props: [cable],
@@ -11,13 +11,15 @@ export const motion: Motion = {
       name: 'at the thighs',
       base: standing({ x: 14 }),
       pose: { armRaise: 14, armPlane: 95, armTurn: -50, elbow: 10, pronate: 120, wristSide: -22 },
+      place: { hand: { x: 14, z: 17 } },
     },
     {
       name: 'elbows level',
       pause: 0.45,
-      pose: { armRaise: 86, armPlane: 14, armTurn: -36, elbow: 128, pronate: 105, wristSide: -22, shoulderForward: -6 },
+      pose: { armRaise: 86, armPlane: 8, armTurn: -40, elbow: 128, pronate: 105, wristSide: -22, shoulderForward: -6 },
+      place: { hand: { x: 24, z: 24 } },
     },
   ],
-  view: { around: 48, above: 20 },
+  view: { around: 54, above: 18 },
   formView: { around: -125, above: 8 },
 };

@@ -13,5 +13,5 @@ export const motion: Motion = {
     { name: 'on the lower chest', pose: { wrist: -10 }, place: { hand: { y: 79, z: -33 }, forearm: { points: 'up' } } },
   ],
   view: { around: 160, above: 45 },
-  formView: { around: 62, above: 24 },
+  formView: { around: 48, above: 26 },
 };

@@ -14,6 +14,6 @@ export const motion: Motion = {
     },
     { name: 'shoulder height', pause: 0.35, pose: { armRaise: 88, armPlane: 83, armTurn: -50, shrug: -3 } },
   ],
-  view: { around: 35, above: 10 },
+  view: { around: 24, above: 16 },
   formView: { around: -75, above: 6 },
 };

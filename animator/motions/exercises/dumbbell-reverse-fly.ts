@@ -20,6 +20,6 @@ export const motion: Motion = {
       place: armsAlong([1, 0.06, -0.06], [0.06, -1, 0.15]),
     },
   ],
-  view: { around: 25, above: 36 },
-  formView: { around: 72, above: 8 },
+  view: { around: 48, above: 44 },
+  formView: { around: -70, above: 8 },
 };

@@ -9,6 +9,6 @@ export const motion: Motion = {
   props: [bench, weights],
   always: setOnBench(bench, weights.handle),
   keys: lyingFly(recliningOn(bench)),
-  view: { around: -22, above: 36 },
+  view: { around: -30, above: 38, focus: ['head', 'pelvis', 'handL', 'handR'] },
   formView: { around: 55, above: 15 },
 };

@@ -16,6 +16,6 @@ export const motion: Motion = {
     },
     { name: 'together', pause: 0.3, pose: { armPlane: 85, armTurn: -80, shoulderForward: 0 } },
   ],
-  view: { around: 15, above: 18 },
-  formView: { around: -50, above: 12 },
+  view: { around: 28, above: 22 },
+  formView: { around: -55, above: 10 },
 };

@@ -20,13 +20,12 @@ const faceDown: Posture = {
 
 export const motion: Motion = {
   props: [bench],
+  always: { hands: 'prayer', place: { hand: { x: 13.5, y: 35.4, z: 39, faces: 'up', points: [-0.8, 0, 0.6] } } },
   keys: [
     {
       name: 'head low',
       base: faceDown,
-      hands: 'flat',
       pose: { neckFlex: 30 },
-      place: { hand: { x: 14.5, y: 34.6, z: 41, faces: 'up', points: [-0.85, 0, 0.5] } },
     },
     { name: 'head raised', pause: 0.5, pose: { neckFlex: -12, chinTuck: 4 } },
   ],

@@ -1,7 +1,16 @@
-import { dumbbells, lyingOnSide, type Motion } from '../../motion';
+import { dumbbells, floor, lyingOnSide, type Motion } from '../../motion';
 
 const weight = dumbbells({ side: 'L', weight: 'light' });
-const headOnArm = { armRaiseR: 160, armPlaneR: 75, armTurnR: 12, elbowR: 12, pronateR: 20, neckSide: -22 };
+const headOnArm = {
+  armRaiseR: 162,
+  armPlaneR: 58,
+  armTurnR: 35,
+  elbowR: 14,
+  pronateR: 90,
+  shrugR: 14,
+  shoulderForwardR: -8,
+  neckSide: -22,
+};
 const elbowOnWaist = { armRaiseL: 6, armPlaneL: 40, elbowL: 90, pronateL: 88, wristL: 0 };
 
 export const motion: Motion = {
@@ -14,9 +23,9 @@ export const motion: Motion = {
       name: 'at the stomach',
       base: lyingOnSide(),
       pose: { armTurnL: -42, hipFlex: 40, knee: 75, hipOutL: -6, hipTurnL: 6 },
-      place: { handL: { grip: weight.handle } },
+      place: { handL: { grip: weight.handle }, wristR: 'free', forearmR: { on: floor } },
     },
-    { name: 'turned up', pause: 0.3, pose: { armTurnL: 68 } },
+    { name: 'turned up', pause: 0.3, pose: { armTurnL: 72 } },
   ],
   view: { around: -145, above: 24, focus: ['head', 'lumbar1', 'chest2', 'handL'] },
   formView: { around: -35, above: 20 },

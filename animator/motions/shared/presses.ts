@@ -67,7 +67,7 @@ export const machinePress = (machine: PressMachine, forearm: Vec3): Motion => ({
     },
     { name: 'arms long', pose: { shoulderForward: -6 }, place: { hand: at(machine.end) } },
   ],
-  view: { around: 28, above: 14 },
+  view: { around: 14, above: 20 },
   formView: { around: -72, above: 8 },
 });
 

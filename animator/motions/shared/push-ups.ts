@@ -9,7 +9,7 @@ export const straightBody = { ...straightTrunk, knee: 1 };
  * forward over the toes as it lowers: `toes` is their bend at the top and at the bottom.
  */
 export const pushUp = (base: Posture, chestHeight: number, toes: readonly [top: number, bottom: number]): Key[] => [
-  { name: 'arms straight', base, effort: 1, pose: { toes: toes[0], armTurn: -26, elbow: 6, shoulderForward: 4 } },
+  { name: 'arms straight', base, effort: 1, pose: { toes: toes[0], armTurn: -36, elbow: 6, shoulderForward: 4 } },
   {
     name: 'chest low',
     effort: 0.55,
