@@ -1,8 +1,7 @@
 import {
-  adjustableBench,
-  chestPress,
   recliningOn,
-  type Direction,
+  type adjustableBench,
+  type chestPress,
   type Goal,
   type Key,
   type Motion,
@@ -17,7 +16,7 @@ type PressMachine = ReturnType<typeof chestPress>;
 export const at = ([x, y, z]: Vec3): Goal => ({ x, y, z });
 
 /** Head on the bench, chest lifted and shoulder blades drawn back, with a weight in both hands. */
-export const setOnBench = (bench: Bench, grip: Handle, thumb?: Direction): Posture => ({
+export const setOnBench = (bench: Bench, grip: Handle, thumb?: Goal['thumb']): Posture => ({
   pose: { shoulderForward: -10, shrug: -2, lowerFlex: -6, upperFlex: -3 },
   place: { hand: { grip, thumb }, head: { on: bench.back } },
 });
