@@ -1,5 +1,4 @@
 import { type Places } from '../../motion';
-import type { Handle } from '../../equipment/prop';
 import { rightHandOnHip } from './standing-stretches';
 
 /** The trunk and legs take no part in the lift. */
