@@ -1,13 +1,26 @@
 import type { Motion, Places } from '../../motion';
 import { feetTogether } from '../shared/standing-poses';
 
-const hipsWrapped = { turn: 10, tilt: 0, roll: 0, lowerTwist: -5, upperTwist: -5, ankleR: -25 };
-const footByCalf: Places = { kneeL: { x: 5 }, ankleR: { from: 'shinL', x: 9, y: 2, z: -2 } };
+const hipsWrapped = {
+  turn: 10,
+  tilt: 0,
+  roll: 0,
+  lowerTwist: -5,
+  upperTwist: -9,
+  ankleR: -60,
+  ankleSideR: 10,
+  shinTurnR: 16,
+};
+const footByCalf: Places = {
+  kneeL: { x: 5 },
+  kneeR: { from: 'kneeL', x: 8, y: 15 },
+  ankleR: { from: 'shinL', x: 8, z: -9 },
+};
 
 export const motion: Motion = {
   range: 'advanced',
   lit: { 'upper-back': 'both', 'rear-shoulder': 'both' },
-  view: { around: 26, above: 8 },
+  view: { around: 34, above: 8 },
   keys: [
     { name: 'knees bent', base: feetTogether(), pose: { lean: 16, knee: 42 } },
     {
@@ -32,7 +45,7 @@ export const motion: Motion = {
       through: true,
       seconds: 1,
       pose: {
-        ...{ ...hipsWrapped, lean: 22, kneeL: 60, hipFlexR: 92, hipOutR: -26, hipTurnR: 8, kneeR: 66 },
+        ...{ ...hipsWrapped, lean: 20, kneeL: 54, hipFlexR: 92, hipOutR: -26, hipTurnR: 8, kneeR: 66 },
         ...{ armRaiseL: 115, armRaiseR: 80, armPlane: 90, armTurn: -10, elbow: 30, pronate: 90 },
       },
       hands: 'prayer',
@@ -42,7 +55,7 @@ export const motion: Motion = {
       through: true,
       seconds: 1,
       pose: {
-        ...{ ...hipsWrapped, lean: 24, kneeL: 64, shoulderForward: 28 },
+        ...{ ...hipsWrapped, lean: 22, kneeL: 58, shoulderForward: 28 },
         ...{ armRaiseL: 104, armRaiseR: 80, armPlane: 135, armTurn: -48, elbowL: 75, elbowR: 50 },
       },
       place: footByCalf,
@@ -50,13 +63,14 @@ export const motion: Motion = {
     {
       name: 'sitting low',
       seconds: 1.6,
-      pose: { ...hipsWrapped, lean: 32, lowerFlex: -8, upperFlex: -4, neckFlex: -14, kneeL: 76, shoulderForward: 31 },
+      pose: { ...hipsWrapped, lean: 32, lowerFlex: -8, upperFlex: -4, neckFlex: -14, kneeL: 73, shoulderForward: 31 },
       place: {
         ...footByCalf,
+        pelvis: { z: -10 },
         elbowL: { rides: 'chest', x: -5, y: 17 },
         elbowR: { rides: 'chest', x: 4, y: 9 },
         handL: { rides: 'chest', x: -4, faces: 'right', points: 'up' },
-        handR: { from: 'handL', x: 4.5, y: -8, z: 0, faces: 'left', points: 'up' },
+        handR: { from: 'handL', x: 4.5, y: -7, z: 0, faces: 'left', points: 'up' },
       },
     },
   ],

@@ -3,13 +3,17 @@ import { floor, standing, type Motion } from '../../motion';
 export const motion: Motion = {
   lit: { 'hip-flexors': 'R', quads: 'R' },
   view: { around: -76, above: 4 },
-  always: { pose: { turn: 0, tilt: 0, roll: 0, elbow: 10 }, hands: 'cup' },
+  always: {
+    pose: { turn: 0, tilt: 0, roll: 0, elbow: 10 },
+    place: { hand: { faces: [-0.35, -0.55, -1] } },
+    hands: 'cup',
+  },
   keys: [
     {
       name: 'forward fold',
       base: standing({ x: 7, z: 40, toesOut: 0 }),
       pose: { lean: 84, lowerFlex: 22, upperFlex: 12, knee: 42, armRaise: 110, armPlane: 85 },
-      place: { fingertips: { on: floor, x: 27, z: 47, faces: 'back' }, pelvis: { z: 22 } },
+      place: { fingertips: { on: floor, x: 27, z: 47 }, pelvis: { z: 22 } },
     },
     {
       name: 'heel lifting',

@@ -1,7 +1,7 @@
 import { block, floor, skinOf, type Motion } from '../../motion';
 import { footTurnedOut } from '../shared/wide-stance';
 
-const support = block({ at: [82, -10], turn: 90 });
+const support = block({ at: [86, -10], turn: 90 });
 
 export const motion: Motion = {
   props: [support],
@@ -18,10 +18,10 @@ export const motion: Motion = {
         ...{ elbowL: 10, armRaiseR: 42, armPlaneR: -25 },
       },
       place: {
-        handL: { on: support.top, x: 81, z: -10, points: 'left' },
+        handL: { on: support.top, x: 88, z: -10, points: 'left' },
         handR: { on: skinOf('pelvis', [-1, 0, 0.25], 8) },
         ballR: { on: floor },
-        pelvis: { x: 3 },
+        pelvis: { x: 7 },
       },
     },
     {
@@ -29,7 +29,7 @@ export const motion: Motion = {
       through: true,
       seconds: 1.2,
       pose: { turn: 0, lean: 0, roll: 38, kneeL: 28, hipFlexR: 8, hipOutR: -8, kneeR: 3, elbowL: 10, ankleSideR: 0 },
-      place: { ballR: 'free' },
+      place: { ballR: 'free', pelvis: { x: 27 } },
     },
     {
       name: 'open',
@@ -39,7 +39,7 @@ export const motion: Motion = {
         ...{ knee: 3, hipTurnR: 15, ankleR: 5, ankleSideR: 0, elbowL: 10 },
         ...{ armRaiseR: 85, armPlaneR: 0, armTurnR: 30, elbowR: 3, pronateR: 32 },
       },
-      place: { thighR: { points: 'right' }, armR: { points: 'up' }, handR: 'free' },
+      place: { pelvis: { x: 31 }, thighR: { points: 'right' }, armR: { points: 'up' }, handR: 'free' },
       hands: { R: 'prayer' },
     },
   ],

@@ -12,8 +12,8 @@ export const motion: Motion = {
     {
       name: 'reaching back',
       through: true,
-      seconds: 0.6,
-      pose: { lean: 22, kneeL: 30, hipFlexR: 14, kneeR: 52 },
+      seconds: 0.75,
+      pose: { lean: 22, kneeL: 30, hipFlexR: 18, kneeR: 54 },
       place: { ballR: 'free' },
     },
     {

@@ -11,10 +11,10 @@ export const motion: Motion = {
       name: 'reaching over',
       seconds: 2.4,
       pose: {
-        ...{ turn: 18, lean: 4, tilt: -3, lowerSide: -12, upperSide: -19, kneeR: 2, neckTwist: 62, neckSide: -10 },
+        ...{ turn: 18, lean: 4, tilt: -3, lowerSide: -15, upperSide: -21, kneeR: 2, neckTwist: 62, neckSide: -10 },
         ...{ armRaiseL: 176, armPlaneL: 20, armTurnL: 70, elbowL: 10, pronateL: 90, armTurnR: -50 },
       },
-      place: { ...kneeOverAnkle, handR: { on: skinOf('thighR', 'out', 6) }, elbowR: { x: -32 } },
+      place: { ...kneeOverAnkle, handR: { on: skinOf('thighR', 'out', 10) }, elbowR: { x: -35 } },
     },
   ],
 };

@@ -1,7 +1,7 @@
 import { block, floor, type Motion } from '../../motion';
 import { armToCeiling, backOfHip, feetTogether } from '../shared/standing-poses';
 
-const support = block({ at: [-4, 50] });
+const support = block({ at: [-4, 48] });
 const legLevel = { kneeL: 3, hipFlexR: -4, hipOutR: 2, hipTurnR: 0, kneeR: 2, ankleR: 0 };
 
 export const motion: Motion = {
