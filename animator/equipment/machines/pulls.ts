@@ -19,8 +19,8 @@ export function rowMachine(options: Placement = {}) {
   const seat = stool();
   const chest = chestPad(seat.features.hip, 10);
   const { built, features } = pull([...seat.pieces, ...chest.pieces], 112, 200, {
-    start: [24, 94, 73],
-    end: [27, 86, 24],
+    start: [24, 92, 74],
+    end: [26, 80, 25],
     pivotNear: [26, 186, 34],
     gripAxis: [0, 1, -0.15],
     tip: [8, 14, -2],
@@ -33,7 +33,7 @@ export function rowMachine(options: Placement = {}) {
 export function leverPulldown(options: Placement = {}) {
   const seat = stool();
   const { built, features } = pull([...seat.pieces, ...thighRollers()], 108, 212, {
-    start: [30, 172, 12],
+    start: [30, 175, 12],
     end: [37, 110, 12],
     pivotNear: [33, 141, 96],
     gripAxis: [1, 0, 0],

@@ -1,33 +1,39 @@
 import { barbell, standing, type Motion } from '../../motion';
+import { flatBack } from '../shared/leg-work';
+import { straightWrists } from '../shared/pulls';
 
 const bar = barbell();
 
 export const motion: Motion = {
   props: [bar],
-  always: { pose: { elbow: 2, lowerFlex: 0, upperFlex: 0 }, place: { hand: { grip: bar.handle, thumb: 'in' } } },
+  braced: true,
+  always: { pose: { ...flatBack, ...straightWrists, elbow: 2 }, place: { hand: { grip: bar.handle, thumb: 'in' } } },
   keys: [
     {
       name: 'on the floor',
       base: standing({ x: 12, toesOut: 10 }),
+      pause: 0.35,
       effort: 0.3,
-      pose: { lean: 68, knee: 74, neckFlex: -12 },
-      place: { hand: { x: 26, y: bar.floorHeight, z: 9.5 }, shoulder: { z: 14 } },
+      pose: { lean: 70, knee: 72, neckFlex: -8 },
+      place: { hand: { x: 26, y: bar.floorHeight, z: 9 }, shoulder: { z: 14 } },
     },
     {
       name: 'at the knees',
       through: true,
       seconds: 0.8,
       effort: 1,
-      pose: { lean: 56, knee: 30 },
-      place: { hand: { y: 51, z: 9.5 }, shoulder: { z: 15 } },
+      pose: { lean: 57, knee: 32 },
+      place: { hand: { y: 51, z: 8 }, shoulder: { z: 16 } },
     },
     {
       name: 'standing',
       seconds: 0.9,
+      pause: 0.3,
       effort: 0.9,
-      pose: { lean: 0, knee: 1, neckFlex: 0, shoulderForward: -4 },
-      place: { hand: { z: 14 }, pelvis: { z: 2 } },
+      pose: { lean: 1, knee: 2, neckFlex: 0, shoulderForward: -4 },
+      place: { hand: { z: 12.5 }, pelvis: { z: 1 } },
     },
   ],
-  braced: true,
+  view: { around: 128, above: 26 },
+  formView: { around: 62, above: 10 },
 };

@@ -1,0 +1,37 @@
+import { barbell, standing, type Motion } from '../../motion';
+import { flatBack } from '../shared/leg-work';
+import { bladesSpread, bladesTogether, straightWrists } from '../shared/pulls';
+
+const bar = barbell();
+
+export const motion: Motion = {
+  props: [bar],
+  always: {
+    pose: { ...flatBack, ...straightWrists, lean: 86, neckFlex: -6 },
+    place: { hand: { grip: bar.handle, thumb: 'in' }, pelvis: { y: 82, z: -27 } },
+  },
+  keys: [
+    {
+      name: 'bar on the floor',
+      base: standing({ x: 15, toesOut: 10 }),
+      pause: 0.9,
+      pose: { ...bladesSpread, knee: 48, armRaise: 78, armPlane: 75 },
+      place: { hand: { x: 33, y: bar.floorHeight, z: 11 } },
+    },
+    {
+      name: 'past the knees',
+      through: true,
+      seconds: 0.5,
+      pose: { shoulderForward: -4, elbow: 88, armRaise: 38, armPlane: 15 },
+      place: { hand: { y: 48, z: 11 } },
+    },
+    {
+      name: 'bar at the chest',
+      seconds: 0.5,
+      pose: { ...bladesTogether, armRaise: 62, armPlane: -38 },
+      place: { hand: { y: 69, z: 8 } },
+    },
+  ],
+  view: { around: 55, above: 48 },
+  formView: { around: 52, above: 12 },
+};
