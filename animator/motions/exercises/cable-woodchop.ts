@@ -35,5 +35,5 @@ export const motion: Motion = {
     },
   ],
   view: { around: -4, above: 6, focus: upperBody },
-  formView: { around: 34, above: 10 },
+  formView: { around: 44, above: 10 },
 };

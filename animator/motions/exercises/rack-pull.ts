@@ -2,7 +2,7 @@ import { barbell, pinRack, standing, type Motion } from '../../motion';
 import { flatBack } from '../shared/leg-work';
 import { straightWrists } from '../shared/pulls';
 
-const rack = pinRack();
+const rack = pinRack({ turn: 180, at: [0, 10] });
 const bar = barbell({ plates: 'medium' });
 
 export const motion: Motion = {
@@ -37,6 +37,6 @@ export const motion: Motion = {
       place: { hand: { z: 12.5 }, pelvis: { z: 1 } },
     },
   ],
-  view: { around: 158, above: 28 },
-  formView: { around: 56, above: 10 },
+  view: { around: 134, above: 26 },
+  formView: { around: 100, above: 8 },
 };
