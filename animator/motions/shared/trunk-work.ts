@@ -1,5 +1,5 @@
 // What the exercises for the stomach and lower back have in common.
-import { floor, skinOf, type Posture } from '../../motion';
+import { skinOf, type Posture } from '../../motion';
 
 /** A camera's focus for work at the waist. */
 export const midriff = ['pelvis', 'lumbar2', 'chest2', 'head', 'thighL', 'thighR'] as const;
