@@ -1,0 +1,12 @@
+import { barbell, type Motion } from '../../motion';
+import { standingCurl, upperBody } from '../shared/arm-work';
+
+const bar = barbell({ plates: 'small' });
+
+export const motion: Motion = {
+  props: [bar],
+  always: { place: { hand: { grip: bar.handle, thumb: 'out', x: 22 } } },
+  keys: standingCurl(0),
+  view: { around: 22, above: 8, focus: upperBody },
+  formView: { around: -55, above: 8 },
+};

@@ -1,0 +1,12 @@
+import { barbell, type Motion } from '../../motion';
+import { standingCurl, upperBody } from '../shared/arm-work';
+
+const bar = barbell({ plates: 'small' });
+
+export const motion: Motion = {
+  props: [bar],
+  always: { place: { hand: { grip: bar.handle, thumb: 'in', x: 22 } } },
+  keys: standingCurl(172),
+  view: { around: 30, above: 10, focus: upperBody },
+  formView: { around: -55, above: 8 },
+};
