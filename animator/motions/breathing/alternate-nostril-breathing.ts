@@ -1,23 +1,23 @@
-import { crossLegged, type Key, type Motion } from '../../motion';
-
-const full = { chest: 0.9, belly: 0.6 };
-const empty: Key = { name: 'exhale' };
+import { crossLegged, type Motion } from '../../motion';
+import { emptyChest, fullChest, sittingTall } from '../shared/breath';
 
 export const motion: Motion = {
   always: {
-    pose: { tilt: 0, roll: 0, turn: 0, neckFlex: 3, neckTwist: 0, neckSide: 0 },
+    pose: sittingTall,
     place: {
-      nostrilHoldR: { rides: 'nose', x: 0, y: 0, z: 0, faces: 'back', points: [0.3, 1, 0] },
-      elbowR: { rides: 'chest', x: -18 },
+      // The palm tips up, which keeps the knuckles below the nose and both nostrils in sight.
+      nostrilHoldR: { rides: 'nose', x: 0.3, y: 0.1, z: -0.95, faces: [0.16, 0.45, -0.88], points: [0.2, 0.86, 0.47] },
+      elbowR: { x: -13 },
+      head: { x: 0 },
     },
   },
   keys: [
-    { ...empty, base: crossLegged(), hands: { R: 'thumbCloses' } },
-    { name: 'inhale', breath: full },
-    { name: 'close the left', seconds: 0.4, breath: full, hands: { R: 'ringCloses' } },
-    empty,
-    { name: 'inhale', breath: full },
-    { name: 'close the right', seconds: 0.4, breath: full, hands: { R: 'thumbCloses' } },
+    { name: 'exhale', ...emptyChest, base: crossLegged(), hands: { R: 'thumbCloses' } },
+    { name: 'inhale', ...fullChest },
+    { name: 'close the left', seconds: 0.4, breath: fullChest.breath, hands: { R: 'ringCloses' } },
+    { name: 'exhale', ...emptyChest },
+    { name: 'inhale', ...fullChest },
+    { name: 'close the right', seconds: 0.4, breath: fullChest.breath, hands: { R: 'thumbCloses' } },
   ],
-  view: { around: 25, above: 4, focus: ['head', 'chest2', 'lumbar1', 'forearmR'] },
+  view: { around: 0, above: 15, focus: ['head', 'chest2', 'handR'] },
 };

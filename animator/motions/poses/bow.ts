@@ -1,0 +1,45 @@
+import { floor, lyingOnFront, skinOf, type Motion } from '../../motion';
+import { longMat } from '../shared/face-down';
+
+export const motion: Motion = {
+  range: 'advanced',
+  exit: true,
+  props: [longMat],
+  view: { around: 76, above: 5 },
+  always: { pose: { hipOut: 4, hipTurn: 0 } },
+  keys: [
+    { name: 'face down', base: lyingOnFront(), pose: { neckFlex: -5, armTurn: -10, pronate: 85 } },
+    {
+      name: 'knees bent',
+      through: true,
+      seconds: 1.4,
+      effort: 0,
+      pose: {
+        lean: 88,
+        lowerFlex: -10,
+        upperFlex: -6,
+        hipFlex: 2,
+        knee: 115,
+        ankle: -40,
+        armRaise: 34,
+        armPlane: -65,
+        armTurn: 0,
+      },
+      place: { chest: 'free', instep: 'free', wrist: 'free', waist: { on: floor, slides: true } },
+    },
+    {
+      name: 'ankles held',
+      seconds: 1,
+      pause: 0.3,
+      effort: 0.2,
+      pose: { lean: 90, lowerFlex: -16, upperFlex: -10, hipFlex: 2, elbow: 6, shoulderForward: -14, pronate: 90 },
+      place: { hand: { on: skinOf('ankle', 'out', -3) } },
+      hands: 'clasp',
+    },
+    {
+      name: 'bow',
+      seconds: 2.4,
+      pose: { lean: 91, lowerFlex: -42, upperFlex: -30, neckFlex: -24, hipFlex: -28, elbow: 4, shoulderForward: -24 },
+    },
+  ],
+};

@@ -1,0 +1,18 @@
+import { plank, type Motion } from '../../motion';
+import { highPlank, straightBody } from '../shared/face-down';
+
+export const motion: Motion = {
+  range: 'advanced',
+  view: { around: 76, above: 8 },
+  always: { pose: straightBody },
+  keys: [
+    { ...highPlank, base: plank({ hands: 42 }) },
+    { name: 'forward on the toes', through: true, seconds: 1.1, pose: { elbow: 26, ankle: 2 } },
+    {
+      name: 'hovering',
+      seconds: 2,
+      pose: { ankle: -10, neckFlex: -8, shrug: -6 },
+      place: { arm: { points: [0.08, -0.1, -1] } },
+    },
+  ],
+};
