@@ -13,8 +13,8 @@ export const motion: Motion = {
     hands: 'prayer',
   },
   keys: [
-    { name: 'exhale', base: crossLegged(), place: overNavel(9.8), breath: { belly: -0.6 } },
-    { name: 'inhale', place: overNavel(16), breath: { chest: 0.1, belly: 1 } },
+    { name: 'exhale', base: crossLegged(), place: overNavel(9.3), breath: { belly: -0.6 } },
+    { name: 'inhale', place: overNavel(15.2), breath: { chest: 0.1, belly: 1 } },
   ],
-  view: { around: -62, above: 4, focus: ['head', 'chest2', 'lumbar1'] },
+  view: { around: -55, above: 4, focus: ['head', 'chest2', 'lumbar1'] },
 };

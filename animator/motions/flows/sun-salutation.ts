@@ -32,6 +32,7 @@ const rightLegLeading: Key[] = [
     0.7,
     {
       name: 'heel lifting',
+      hands: 'flat',
       through: true,
       seconds: 0.8,
       pose: { lean: 92, lowerFlex: 26, upperFlex: 14, neckFlex: 4, kneeL: 38, kneeR: 54 },

@@ -1,6 +1,7 @@
 import { floor, sittingOnFloor, type Motion } from '../../motion';
 
 export const motion: Motion = {
+  range: 'advanced',
   view: { around: 80, above: 10 },
   always: { pose: { knee: 1, hipOut: -2, hipTurn: 0 } },
   keys: [

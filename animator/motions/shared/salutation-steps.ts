@@ -120,6 +120,7 @@ export const kneeUnderChest: Key = {
 
 export const footHovering: Key = {
   name: 'foot hovering',
+  hands: 'flat',
   through: true,
   pose: {
     lowerFlex: 24,
