@@ -1,5 +1,5 @@
-import { cableTower, standing, type Motion } from '../../motion';
-import { akimbo, flatBack } from '../shared/leg-work';
+import { cableTower, handsOnHips, standing, type Motion } from '../../motion';
+import { flatBack } from '../shared/leg-work';
 
 const tower = cableTower({ attachment: 'cuff', height: 14, from: [-66, 33] });
 
@@ -13,8 +13,8 @@ export const motion: Motion = {
       handR: { grip: tower.support, thumb: 'up', y: 120 },
       elbowR: { z: 0 },
       head: { x: -5 },
-      handL: akimbo.hand,
-      elbowL: akimbo.elbow,
+      handL: handsOnHips.hand,
+      elbowL: handsOnHips.elbow,
       footL: 'free',
       pelvis: { x: -5, z: 3 },
     },

@@ -1,5 +1,5 @@
-import { cableTower, standing, type Motion } from '../../motion';
-import { akimbo, flatBack } from '../shared/leg-work';
+import { cableTower, handsOnHips, standing, type Motion } from '../../motion';
+import { flatBack } from '../shared/leg-work';
 
 const tower = cableTower({ attachment: 'cuff', height: 14, from: [88, 14] });
 
@@ -8,7 +8,7 @@ export const motion: Motion = {
   lit: 'L',
   always: {
     pose: { ...flatBack, lean: 2, turn: 0, roll: 0, kneeR: 6, kneeL: 2, hipTurnL: 0, ankleL: 0 },
-    place: { ...akimbo, footL: 'free' },
+    place: { ...handsOnHips, footL: 'free' },
   },
   keys: [
     {

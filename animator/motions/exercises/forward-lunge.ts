@@ -1,9 +1,9 @@
-import { floor, standing, type Motion } from '../../motion';
-import { akimbo, eachLegInTurn, flatBack, squareHips } from '../shared/leg-work';
+import { floor, handsOnHips, standing, type Motion } from '../../motion';
+import { eachLegInTurn, flatBack, squareHips } from '../shared/leg-work';
 
 export const motion: Motion = {
   cycle: true,
-  always: { pose: { ...flatBack, ...squareHips }, place: akimbo },
+  always: { pose: { ...flatBack, ...squareHips }, place: handsOnHips },
   keys: eachLegInTurn(
     { name: 'standing', base: standing({ toesOut: 0 }), pose: { lean: 2, knee: 6 } },
     {

@@ -1,24 +1,12 @@
 // What the leg and hip exercises have in common.
 import type { Handle } from '../../equipment/prop';
-import {
-  floor,
-  handsOnHips,
-  lyingOnBack,
-  mirrored,
-  type hipMachine,
-  type Key,
-  type Places,
-  type Posture,
-} from '../../motion';
+import { floor, lyingOnBack, mirrored, type hipMachine, type Key, type Posture } from '../../motion';
 
 export const flatBack = { lowerFlex: 0, upperFlex: -3 };
 export const squareHips = { turn: 0, tilt: 0, roll: 0 };
 
 /** A camera's focus for work at the ankles. */
 export const lowerLegs = ['shinL', 'shinR', 'footL', 'footR', 'toesL', 'toesR'] as const;
-
-/** Hands on the hips, with the elbows where they leave the trunk upright. */
-export const akimbo: Places = { ...handsOnHips, elbow: { rides: 'pelvis', z: -11 } };
 
 export const barOnBack = (bar: Handle): Posture => ({
   pose: { ...flatBack, shoulderForward: -14, shrug: 0 },
