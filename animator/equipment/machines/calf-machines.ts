@@ -89,8 +89,9 @@ export function seatedCalfMachine(options: Placement = {}) {
   const step = toeStep(54);
   const pivot = vec([0, 30, 4]);
   const moving = (body: BodyView) => {
-    const face = atX(riding(body, 'thighL', [0, -35, 8]), 0);
-    const up = body.direction('thighL', [0, 0, 1]).setX(0).normalize();
+    const face = atX(riding(body, 'thighL', [0, -35, 6]), 0);
+    // The pads slope with the thighs, which taper to the knees.
+    const up = body.direction('thighL', [0, -0.22, 1]).setX(0).normalize();
     const yoke = along(face, up, 9);
     const link = along(face, UP, -38).setZ(40);
     const lever = towards(pivot, link);

@@ -23,13 +23,13 @@ export const motion: Motion = {
     {
       name: 'standing',
       base: standing({ x: 19, toesOut: 20 }),
-      pose: { lean: 1, knee: 4, armRaise: 76, neckFlex: 0 },
+      pose: { lean: 1, knee: 4, armRaise: 82, neckFlex: 0 },
       place: { pelvis: { z: 3 } },
     },
     {
       name: 'bottom',
-      pose: { lean: 26, armRaise: 92, neckFlex: -14 },
-      place: { pelvis: { y: 41 }, knee: { x: 28, z: 24 } },
+      pose: { lean: 25, upperFlex: -11, armRaise: 102, shoulderForward: 24, neckFlex: -10 },
+      place: { pelvis: { y: 41 }, knee: { x: 28, z: 24 }, hand: { y: 19 } },
     },
   ],
   view: { around: -42, above: 10 },

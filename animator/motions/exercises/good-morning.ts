@@ -4,7 +4,7 @@ import { barOnBack } from '../shared/leg-work';
 const bar = barbell({ plates: 'small' });
 
 export const motion: Motion = {
-  props: [bar, squatRack({ at: [0, -15] })],
+  props: [bar, squatRack({ at: [0, 22], turn: 180 })],
   always: barOnBack(bar.handle),
   keys: [
     {

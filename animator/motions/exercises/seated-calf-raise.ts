@@ -18,6 +18,6 @@ export const motion: Motion = {
     { name: 'heels low', pause: 0.5, base: sittingOn(machine, { feet: false }), pose: { toes: -18 } },
     { name: 'heels high', pause: 0.5, pose: { toes: 36 }, place: { hand: { thumb: [0, 1, -0.25], z: -13 } } },
   ],
-  view: { around: 115, above: 6, focus: lowerLegs },
+  view: { around: 115, above: 14, focus: [...lowerLegs, 'handL', 'handR'] },
   formView: { around: 65, above: 10 },
 };

@@ -13,6 +13,6 @@ export const motion: Motion = {
     { name: 'feet flat', base: sittingOn(bench, { feet: [12, 55] }), pose: { pronate: 160 } },
     { name: 'toes up', seconds: 0.9, pause: 0.9, pose: { ankle: 19, toes: 8 }, place: { heel: { on: floor } } },
   ],
-  view: { around: 45, above: 10, focus: lowerLegs },
+  view: { around: 45, above: 10, focus: [...lowerLegs, 'handL', 'handR'] },
   formView: { around: 75, above: 8 },
 };

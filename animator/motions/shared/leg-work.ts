@@ -38,7 +38,7 @@ const lying = lyingOnBack({ kneesBent: true, feet: 40 });
 
 export const hipsDown: Posture = {
   ...lying,
-  place: { ...lying.place, hand: { on: floor, x: 28, points: [0.1, 0, 1] } },
+  place: { ...lying.place, hand: { on: floor, x: 25.5, points: 'forward' } },
 };
 
 /** The top of a bridge, straight from the shoulders to the knees. */
