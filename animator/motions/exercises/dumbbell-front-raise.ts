@@ -14,6 +14,6 @@ export const motion: Motion = {
     },
     { name: 'shoulder height', pause: 0.35, pose: { armRaise: 88, armPlane: 83, armTurn: -50, shrug: -3 } },
   ],
-  view: { around: 24, above: 16 },
+  view: { around: 36, above: 12 },
   formView: { around: -75, above: 6 },
 };

@@ -20,6 +20,6 @@ export const motion: Motion = {
       place: armsAlong([-0.02, -0.12, 1], [-0.75, 0.65, 0.06]),
     },
   ],
-  view: { around: 0, above: 20 },
+  view: { around: 0, above: 13 },
   formView: { around: -40, above: 6 },
 };

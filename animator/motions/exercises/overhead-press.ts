@@ -10,14 +10,14 @@ export const motion: Motion = {
       name: 'at the collarbones',
       base: standing({ x: 13 }),
       pose: { lean: -2, upperFlex: -6, chinTuck: 10, shrug: -4, wrist: -22 },
-      place: { hand: { x: 29, y: 150, z: 12 }, forearm: { points: [0, 1, -0.05] } },
+      place: { hand: { x: 30, y: 150, z: 12 }, forearm: { points: [0, 1, -0.05] } },
     },
     {
       name: 'past the face',
       through: true,
       seconds: 0.65,
       pose: { lean: -2, upperFlex: -6, chinTuck: 14, wrist: -14 },
-      place: { hand: { y: 174, z: 12 }, forearm: { points: [-0.3, 1, -0.28] } },
+      place: { hand: { y: 174, z: 12 }, forearm: { points: [-0.14, 1, -0.3] } },
     },
     {
       name: 'overhead',

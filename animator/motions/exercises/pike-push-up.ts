@@ -1,6 +1,6 @@
 import { plank, type Motion, type Posture } from '../../motion';
 
-const { pose, place } = plank({ hands: 46, feet: -44, handX: 27 });
+const { pose, place } = plank({ hands: 44, feet: -44, handX: 30 });
 const piked: Posture = {
   pose: { ...pose, y: 92, lean: 135, hipFlex: 105, armRaise: 160, wrist: -65, toes: 40 },
   place,
@@ -10,8 +10,8 @@ export const motion: Motion = {
   always: { pose: { knee: 14, lowerFlex: 14, upperFlex: 0 } },
   keys: [
     { name: 'upside-down V', base: piked, pose: { elbow: 6, armRaise: 163, armPlane: 65, ankle: -4, neckFlex: 0 } },
-    { name: 'head low', pose: { ankle: -24, neckFlex: -8 }, place: { head: { y: 16, z: 63 }, elbow: { x: 35 } } },
+    { name: 'head low', pose: { ankle: -27, neckFlex: -8 }, place: { head: { y: 16, z: 68 }, elbow: { x: 33 } } },
   ],
-  view: { around: 108, above: 4 },
+  view: { around: 122, above: 0 },
   formView: { around: -68, above: 10 },
 };

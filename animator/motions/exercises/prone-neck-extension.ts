@@ -11,8 +11,6 @@ const faceDown: Posture = {
     armTurn: -35,
     elbow: 120,
     pronate: 25,
-    hipFlex: 0,
-    hipOut: -1,
     ankle: -40,
   },
   place: { pelvis: { on: bench.back, x: 0, z: 0 }, chest: { on: bench.back } },
@@ -20,7 +18,11 @@ const faceDown: Posture = {
 
 export const motion: Motion = {
   props: [bench],
-  always: { hands: 'prayer', place: { hand: { x: 13.5, y: 35.4, z: 39, faces: 'up', points: [-0.8, 0, 0.6] } } },
+  always: {
+    pose: { lean: 82, lowerFlex: 7, upperFlex: 0, hipFlex: -3, hipOut: 0, hipTurn: 0, knee: 2 },
+    hands: 'clasp',
+    place: { hand: { x: 14, y: 33.5, z: 45.5, faces: 'up', points: [-0.5, 0, 0.87] } },
+  },
   keys: [
     {
       name: 'head low',
@@ -29,6 +31,6 @@ export const motion: Motion = {
     },
     { name: 'head raised', pause: 0.5, pose: { neckFlex: -12, chinTuck: 4 } },
   ],
-  view: { around: 80, above: 10, focus: ['head', 'neck1', 'chest1', 'chest2'] },
+  view: { around: 88, above: 36, focus: ['head', 'neck1', 'chest1', 'chest2'] },
   formView: { around: -72, above: 10 },
 };

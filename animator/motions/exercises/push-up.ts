@@ -1,9 +1,12 @@
-import { plank, type Motion } from '../../motion';
-import { pushUp, straightBody } from '../shared/push-ups';
+import { floor, plank, type Motion, type Posture } from '../../motion';
+import { handsWide, pushUp, straightBody } from '../shared/push-ups';
+
+const { pose, place } = plank();
+const onToes: Posture = { pose, place: { ...place, hand: { on: floor, ...handsWide, z: 47 } } };
 
 export const motion: Motion = {
   always: { pose: straightBody },
-  keys: pushUp(plank({ hands: 49, handX: 30 }), 21, [46, 76]),
+  keys: pushUp(onToes, 22, [36, 86]),
   view: { around: 35, above: 2 },
   formView: { around: 88, above: 8 },
 };

@@ -27,6 +27,6 @@ export const motion: Motion = {
     },
     { name: 'turned up', pause: 0.3, pose: { armTurnL: 72 } },
   ],
-  view: { around: -145, above: 24, focus: ['head', 'lumbar1', 'chest2', 'handL'] },
+  view: { around: -150, above: 50, focus: ['head', 'lumbar1', 'chest2', 'handL'] },
   formView: { around: -35, above: 20 },
 };

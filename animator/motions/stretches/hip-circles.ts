@@ -9,10 +9,10 @@ export const motion: Motion = {
     seconds: i === 1 || i === 8 ? 0.6 : 0.4,
     effort: 0.7 + 0.3 * Math.abs(left),
     pose: {
-      ...{ lean: 7 - 10 * forward, lowerFlex: -2 * forward, neckFlex: -4 + 8 * forward },
+      ...{ lean: 4 - 10 * forward, lowerFlex: -2 * forward, neckFlex: -2 + 8 * forward },
       ...{ tilt: -4 * left, lowerSide: -9 * left, neckSide: 10 * left, knee: 8 },
     },
-    place: { ...handsOnHips, pelvis: { x: 14 * left, z: 13 * forward - 1 } },
+    place: { ...handsOnHips, pelvis: { x: 14 * left, z: 11 * forward + 2 } },
   })),
   view: { around: 22, above: 12 },
 };

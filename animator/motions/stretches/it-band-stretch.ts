@@ -38,5 +38,5 @@ export const motion: Motion = {
       place: { pelvis: { x: -2, z: -5 }, handL: { faces: [-0.8, -1, 0] } },
     },
   ],
-  view: { around: 162, above: 6 },
+  view: { around: 150, above: 6 },
 };

@@ -1,6 +1,6 @@
 import { skinOf, standing, type Motion } from '../../motion';
 
-const backOfThePelvis = { on: skinOf('pelvis', [1, 0, -0.9], 5), points: [0.3, -1, 0] } as const;
+const backOfThePelvis = { on: skinOf('pelvis', [1, 0, -1.1], 3), points: [0.5, -1, 0.3] } as const;
 
 export const motion: Motion = {
   always: { pose: { knee: 2 } },
@@ -22,9 +22,9 @@ export const motion: Motion = {
     {
       name: 'leaning back',
       seconds: 1.9,
-      pose: { lean: -6, lowerFlex: -12, upperFlex: -8, neckFlex: 12, chinTuck: 6, shoulderForward: -18 },
-      place: { pelvis: { z: 12 } },
+      pose: { lean: -6, lowerFlex: -14, upperFlex: -11, neckFlex: 10, chinTuck: 6, shoulderForward: -18 },
+      place: { pelvis: { z: 13 } },
     },
   ],
-  view: { around: 68, above: 6 },
+  view: { around: 76, above: 6 },
 };

@@ -17,7 +17,7 @@ export const motion: Motion = {
       name: 'palm on the wall',
       seconds: 1,
       pause: 0.2,
-      pose: { turn: 0, upperTwist: 5, neckTwist: 15, elbowL: 14 },
+      pose: { turn: 3, upperTwist: 12, neckTwist: 15, elbowL: 14 },
       place: { handL: { on: support.face, y: 134, z: -42, points: 'back' } },
     },
     {
@@ -26,5 +26,5 @@ export const motion: Motion = {
       pose: { turn: -6, lowerTwist: -3, upperTwist: -9, neckTwist: -25, elbowL: 2, shoulderForwardL: -14, shrugL: -4 },
     },
   ],
-  view: { around: -4, above: 20 },
+  view: { around: -3, above: 24, focus: ['head', 'pelvis', 'armR', 'handR', 'handL'] },
 };
