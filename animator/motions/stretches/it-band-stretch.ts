@@ -32,11 +32,11 @@ export const motion: Motion = {
       name: 'hip pushed out',
       seconds: 1.6,
       pose: {
-        ...{ kneeL: 2, tilt: -3, lowerSide: -14, upperSide: -12 },
+        ...{ kneeL: 2, tilt: -4, lowerSide: -18, upperSide: -16 },
         ...{ armRaiseL: 173, armPlaneL: 20, armTurnL: 70, elbowL: 18 },
       },
-      place: { pelvis: { x: -2, z: -5 }, handL: { faces: [-0.8, -1, 0] } },
+      place: { pelvis: { x: 0, z: -5 }, handL: { faces: [-0.8, -1, 0] } },
     },
   ],
-  view: { around: 150, above: 6 },
+  view: { around: 152, above: 6 },
 };

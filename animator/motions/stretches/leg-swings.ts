@@ -39,11 +39,11 @@ export const motion: Motion = {
     },
     {
       name: 'in front',
-      seconds: 0.47,
+      seconds: 0.55,
       pause: 0,
       effort: 1,
       pose: {
-        ...{ lean: -7, lowerFlex: 6, hipFlexL: 58, kneeL: 8, ankleL: 4 },
+        ...{ lean: -7, lowerFlex: 6, hipFlexL: 70, kneeL: 8, ankleL: 4 },
         ...{ armRaiseL: 27, armPlaneL: -52, armTurnL: -8, elbowL: 14 },
       },
     },

@@ -9,7 +9,17 @@ export const motion: Motion = {
       name: 'shifting across',
       through: true,
       seconds: 1.3,
-      pose: { lean: 18, turn: -5, kneeR: 46, armRaise: 32, armPlaneL: 100, armPlaneR: 25, armTurn: -35, elbow: 50 },
+      pose: {
+        lean: 18,
+        turn: -5,
+        kneeR: 46,
+        armRaise: 32,
+        armPlaneL: 95,
+        armPlaneR: 25,
+        armTurn: -35,
+        elbowL: 72,
+        elbowR: 50,
+      },
       place: { pelvis: { z: -8 } },
     },
     {

@@ -29,5 +29,5 @@ export const motion: Motion = {
       place: { pelvis: { x: 6 }, handL: { faces: [-0.6, -1, 0] } },
     },
   ],
-  view: { around: 28, above: 6 },
+  view: { around: 16, above: 6 },
 };
