@@ -1,7 +1,7 @@
 import { cableTower, floor, heading, standing, type Motion, type Places } from '../../motion';
-import { straightWrists, upperBody } from '../shared/pulls';
+import { straightWrists } from '../shared/pulls';
 
-const tower = cableTower({ attachment: 'sharedHandle', height: 210, from: [-92, 78] });
+const tower = cableTower({ attachment: 'sharedHandle', height: 210, from: [-92, 108] });
 
 const handsAt = (y: number, z: number): Places => ({ hand: { grip: tower.handle, rides: 'chest', x: 3.5, y, z } });
 
@@ -34,6 +34,6 @@ export const motion: Motion = {
       },
     },
   ],
-  view: { around: -4, above: 6, focus: upperBody },
+  view: { around: -4, above: 6 },
   formView: { around: 44, above: 10 },
 };

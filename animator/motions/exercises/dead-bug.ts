@@ -1,6 +1,6 @@
 import { lyingOnBack, mat, mirrored, type Key, type Motion } from '../../motion';
 import { squareHips } from '../shared/leg-work';
-import { backPressedDown, midriff } from '../shared/trunk-work';
+import { backPressedDown } from '../shared/trunk-work';
 
 const tabletop = { armRaise: 88, armPlane: 88, hipFlex: 82, knee: 90 };
 const reach: Key = {
@@ -23,6 +23,6 @@ export const motion: Motion = {
     { name: 'arms and knees up', seconds: 1.3, pause: 0.1, effort: 0.3, pose: tabletop },
     mirrored(reach),
   ],
-  view: { around: 75, above: 52, focus: midriff },
-  formView: { around: 98, above: 14 },
+  view: { around: 120, above: 32 },
+  formView: { around: 90, above: 10 },
 };

@@ -1,6 +1,5 @@
 import { pullUpBar, type Motion } from '../../motion';
 import { hangingFrom, straightWrists } from '../shared/pulls';
-import { midriff } from '../shared/trunk-work';
 
 const bar = pullUpBar();
 
@@ -17,6 +16,6 @@ export const motion: Motion = {
     },
     { name: 'legs above level', pose: { lean: -34, lowerFlex: 22, upperFlex: 6, neckFlex: 6, hipFlex: 68 } },
   ],
-  view: { around: 30, above: 20, focus: [...midriff, 'handL', 'handR'] },
+  view: { around: 30, above: 14 },
   formView: { around: 66, above: 6 },
 };

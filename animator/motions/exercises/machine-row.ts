@@ -24,6 +24,6 @@ export const motion: Motion = {
       place: { hand: { x: end[0], y: end[1], z: end[2] } },
     },
   ],
-  view: { around: 162, above: 18, focus: upperBody },
-  formView: { around: 105, above: 8 },
+  view: { around: 140, above: 18, focus: upperBody },
+  formView: { around: 95, above: 8 },
 };

@@ -7,7 +7,7 @@ const bar = barbell();
 export const motion: Motion = {
   props: [bar],
   always: {
-    pose: { ...flatBack, ...straightWrists, lean: 86, neckFlex: -6 },
+    pose: { ...flatBack, ...straightWrists, lean: 85, neckFlex: -6 },
     place: { hand: { grip: bar.handle, thumb: 'in' }, pelvis: { y: 82, z: -27 } },
   },
   keys: [
@@ -22,14 +22,14 @@ export const motion: Motion = {
       name: 'past the knees',
       through: true,
       seconds: 0.5,
-      pose: { shoulderForward: -4, elbow: 88, armRaise: 38, armPlane: 15 },
+      pose: { shoulderForward: -4, elbow: 98, armRaise: 42, armPlane: 10 },
       place: { hand: { y: 48, z: 11 } },
     },
     {
       name: 'bar at the chest',
       seconds: 0.5,
       pose: { ...bladesTogether, armRaise: 62, armPlane: -38 },
-      place: { hand: { y: 69, z: 8 } },
+      place: { hand: { y: 70.5, z: 8 } },
     },
   ],
   view: { around: 55, above: 48 },

@@ -1,5 +1,4 @@
 import { floor, type Motion } from '../../motion';
-import { midriff } from '../shared/trunk-work';
 
 const line = { lowerFlex: 2, upperFlex: 2, hipFlex: 2, knee: 2 };
 
@@ -36,6 +35,6 @@ export const motion: Motion = {
     { name: 'one line', seconds: 0.9, effort: 1, pose: line, place: { knee: 'free' } },
     { name: 'breathing in', seconds: 1, pause: 2.2, effort: 1, pose: line, breath: { chest: 0.6 } },
   ],
-  view: { around: 68, above: -5, focus: midriff },
+  view: { around: 58, above: -4 },
   formView: { around: 92, above: 10 },
 };

@@ -1,6 +1,5 @@
 import { floor, mirrored, sittingOnFloor, type Key, type Motion } from '../../motion';
 import { squareHips } from '../shared/leg-work';
-import { upperBody } from '../shared/pulls';
 
 const turnedLeft: Key = {
   name: 'turned',
@@ -13,7 +12,7 @@ export const motion: Motion = {
   mat: true,
   always: {
     hands: 'prayer',
-    pose: { ...squareHips, lean: -44, lowerFlex: 7, upperFlex: 2, neckFlex: 16, ankle: -5, hipOut: 0 },
+    pose: { ...squareHips, lean: -44, lowerFlex: 7, upperFlex: 2, neckFlex: 16, pronate: 70, ankle: -5, hipOut: 0 },
     place: {
       heel: { on: floor, x: 9, z: 68 },
       wrist: { rides: 'chest', x: 3, y: -21, z: 30 },
@@ -21,10 +20,10 @@ export const motion: Motion = {
     },
   },
   keys: [
-    { ...turnedLeft, base: sittingOnFloor({ kneesBent: true }), pose: { ...turnedLeft.pose, pronate: 85 } },
+    { ...turnedLeft, base: sittingOnFloor({ kneesBent: true }) },
     { name: 'middle', through: true, seconds: 0.75, effort: 0.4, pose: { lowerTwist: 0, upperTwist: 0, neckTwist: 0 } },
     mirrored(turnedLeft),
   ],
-  view: { around: 22, above: 42, focus: upperBody },
-  formView: { around: 68, above: 14 },
+  view: { around: 32, above: 40 },
+  formView: { around: 80, above: 14 },
 };

@@ -15,15 +15,15 @@ export const motion: Motion = {
       name: 'arms long',
       base: sittingOn(machine, { feet: false }),
       pose: { ...bladesSpread, lean: 4, armRaise: 65, armPlane: 98 },
-      place: { hand: { y: 72 }, foot: { on: machine.plate, x, y, z } },
+      place: { hand: { y: 75 }, foot: { on: machine.plate, x, y, z } },
     },
     {
       name: 'handle at the stomach',
       pause: 0.3,
       pose: { ...bladesTogether, lean: -2, upperFlex: -5, armRaise: 22, armPlane: -55 },
-      place: { hand: { y: 71, z: 18 }, pelvis: { on: machine.seat, z: 0 } },
+      place: { hand: { y: 74, z: 18 }, pelvis: { on: machine.seat, z: 0 } },
     },
   ],
-  view: { around: 155, above: 18, focus: upperBody },
+  view: { around: 138, above: 20, focus: upperBody },
   formView: { around: 88, above: 8 },
 };

@@ -1,5 +1,4 @@
 import { floor, mat, skinOf, type Motion } from '../../motion';
-import { midriff } from '../shared/trunk-work';
 
 export const motion: Motion = {
   props: [mat({ at: [12, 15], turn: 90 })],
@@ -19,8 +18,8 @@ export const motion: Motion = {
         pose: {
           y: 18,
           tilt: -76,
-          hipOutR: 8,
-          hipOutL: -14,
+          hipOutR: -16,
+          hipOutL: 10,
           armRaiseR: 55,
           armPlaneR: 0,
           armTurnR: 0,
@@ -33,7 +32,7 @@ export const motion: Motion = {
           pronateL: 140,
         },
         place: {
-          hipR: { on: floor, z: 0 },
+          thighR: { on: floor, z: 0 },
           elbowR: { on: floor, x: -50, z: 0 },
           handR: { on: floor, x: -48, points: 'forward' },
           instepR: { on: floor, x: 88, z: 10 },
@@ -46,9 +45,9 @@ export const motion: Motion = {
       seconds: 1.2,
       pause: 3.3,
       pose: { tilt: -73, lowerSide: 0, upperSide: 0, neckSide: 0, hipOut: -3 },
-      place: { hipR: 'free' },
+      place: { thighR: 'free' },
     },
   ],
-  view: { around: 28, above: 2, focus: midriff },
-  formView: { around: -28, above: 16 },
+  view: { around: -30, above: 2 },
+  formView: { around: 5, above: 14 },
 };

@@ -23,6 +23,6 @@ export const motion: Motion = {
       place: { chest: 'free', instep: 'free', waist: { on: floor }, wrist: { x: 26, y: 27 } },
     },
   ],
-  view: { around: 65, above: 48 },
+  view: { around: 58, above: 32 },
   formView: { around: 90, above: 8 },
 };

@@ -1,6 +1,6 @@
 import { standing, tBar, type Motion } from '../../motion';
 import { flatBack } from '../shared/leg-work';
-import { bladesSpread, bladesTogether, straightWrists, upperBody } from '../shared/pulls';
+import { bladesSpread, bladesTogether, straightWrists } from '../shared/pulls';
 
 const bar = tBar();
 
@@ -23,6 +23,6 @@ export const motion: Motion = {
       place: { hand: { y: 88 } },
     },
   ],
-  view: { around: 130, above: 40, focus: upperBody },
+  view: { around: 112, above: 36 },
   formView: { around: 80, above: 8 },
 };
