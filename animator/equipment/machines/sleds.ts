@@ -90,7 +90,7 @@ export function hackSquat(options: Placement = {}) {
   const deck = along(along(foot, normal, -1), pitched(28), 6).setX(0);
   const fixed = [
     ...rails(at(24, -68, -27), at(24, 84, -27)),
-    box([70, 2, 52], deck, 'iron', { up: normal }),
+    framed(box([70, 2, 52], deck, 'iron', { up: normal })),
     ...pair(
       ...[-18, 18].map((ahead) => post(along(along(deck, pitched(28), ahead), normal, -2).setX(24))),
       ...skid([24, 8], [24, deck.z + 26]),

@@ -4,7 +4,7 @@ import { barOnBack } from '../shared/leg-work';
 const bar = barbell({ plates: 'medium' });
 
 export const motion: Motion = {
-  props: [bar, squatRack({ at: [0, -45] })],
+  props: [bar, squatRack({ at: [0, 40], turn: 180 })],
   always: barOnBack(bar.handle),
   keys: [
     {
@@ -15,6 +15,6 @@ export const motion: Motion = {
     },
     { name: 'bottom', pose: { lean: 38, neckFlex: -14 }, place: { pelvis: { y: 45 }, knee: { x: 26, z: 21 } } },
   ],
-  view: { around: 40, above: 8 },
-  formView: { around: 122, above: 8 },
+  view: { around: 55, above: 8 },
+  formView: { around: 124, above: 8 },
 };

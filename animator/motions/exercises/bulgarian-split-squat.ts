@@ -26,6 +26,6 @@ export const motion: Motion = {
       place: { pelvis: { x: 2, y: 51, z: -30 }, kneeL: { x: 10.5 }, kneeR: { x: -8 } },
     },
   ],
-  view: { around: 55, above: 10 },
-  formView: { around: 100, above: 8 },
+  view: { around: 70, above: 10 },
+  formView: { around: -32, above: 10 },
 };

@@ -1,14 +1,21 @@
-import { cableTower, handsOnHips, standing, type Motion } from '../../motion';
+import { cableTower, handsOnHips, skinOf, standing, type Motion } from '../../motion';
 import { flatBack } from '../shared/leg-work';
 
-const tower = cableTower({ attachment: 'cuff', height: 14, from: [88, 14] });
+const tower = cableTower({ attachment: 'cuff', height: 14, from: [72, 24] });
 
 export const motion: Motion = {
   props: [tower],
+  braced: true,
   lit: 'L',
   always: {
     pose: { ...flatBack, lean: 2, turn: 0, roll: 0, kneeR: 6, kneeL: 2, hipTurnL: 0, ankleL: 0 },
-    place: { ...handsOnHips, footL: 'free' },
+    place: {
+      handL: { grip: tower.support, thumb: 'up', y: 134 },
+      handR: { on: skinOf('pelvis', [-1, 0, 0.25], 8) },
+      elbowR: handsOnHips.elbow,
+      footL: 'free',
+      pelvis: { x: -4, z: 3 },
+    },
   },
   keys: [
     {
@@ -27,6 +34,6 @@ export const motion: Motion = {
     },
     { name: 'across', seconds: 0.65, pause: 0.3, pose: { tilt: -1, lowerSide: 1, hipFlexL: 23, hipOutL: -19 } },
   ],
-  view: { around: -35, above: 8 },
-  formView: { around: 8, above: 8 },
+  view: { around: -25, above: 8 },
+  formView: { around: 14, above: 8 },
 };

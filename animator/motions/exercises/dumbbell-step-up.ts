@@ -47,6 +47,6 @@ export const motion: Motion = {
       place: { footR: { on: box.top, x: -9, z: 35, points: heading(-3) }, pelvis: { x: 2, z: 38 } },
     },
   ],
-  view: { around: 60, above: 10 },
-  formView: { around: 105, above: 8 },
+  view: { around: 68, above: 8 },
+  formView: { around: 114, above: 8 },
 };

@@ -3,9 +3,9 @@ import { barbell, squatRack, standing, type Motion } from '../../motion';
 const bar = barbell({ plates: 'medium' });
 
 export const motion: Motion = {
-  props: [bar, squatRack({ at: [0, -45] })],
+  props: [bar, squatRack({ at: [0, 42], turn: 180 })],
   always: {
-    hands: 'cup',
+    hands: 'clasp',
     pose: {
       lowerFlex: 0,
       upperFlex: -6,
@@ -32,6 +32,6 @@ export const motion: Motion = {
       place: { pelvis: { y: 41 }, knee: { x: 28, z: 24 }, hand: { y: 19 } },
     },
   ],
-  view: { around: -42, above: 10 },
-  formView: { around: 64, above: 8 },
+  view: { around: -56, above: 10 },
+  formView: { around: 124, above: 8 },
 };

@@ -1,15 +1,16 @@
 import { cuppedDumbbell, standing, type Motion } from '../../motion';
 import { flatBack } from '../shared/leg-work';
 
-const weight = cuppedDumbbell({ hold: 'goblet' });
+// The `diamond` hold rests the dumbbell's head on the palms; `goblet` would clamp it between them.
+const weight = cuppedDumbbell({ hold: 'diamond' });
 
 export const motion: Motion = {
   props: [weight],
   always: {
     hands: 'cup',
-    pose: { ...flatBack, pronate: 105, wrist: -38, wristSide: 5 },
+    pose: { ...flatBack, pronate: 105, wrist: -65 },
     place: {
-      hand: { grip: weight.handle, rides: 'chest', x: weight.headRadius - 1, y: 4, z: 19 },
+      hand: { grip: weight.handle, rides: 'chest', x: weight.headRadius - 1, y: 4, z: 19, faces: [-0.75, 0.66, 0] },
       elbow: { x: 18 },
     },
   },

@@ -25,6 +25,6 @@ export const motion: Motion = {
     },
     { name: 'bottom', pose: { knee: 105 }, place: { knee: { x: 22 } } },
   ],
-  view: { around: -40, above: 22 },
+  view: { around: -44, above: 24 },
   formView: { around: 85, above: 10 },
 };

@@ -13,12 +13,12 @@ export const motion: Motion = {
     {
       name: 'wide step',
       pose: { ...squareHips, lean: 16, neckFlex: -6, kneeR: 6 },
-      place: { pelvis: { x: 41, z: -5 }, footL: { on: floor, x: 71, z: 0, points: heading(11) } },
+      place: { pelvis: { x: 45, z: -5 }, footL: { on: floor, x: 79, z: 0, points: heading(11) } },
     },
     {
       name: 'bottom',
-      pose: { ...squareHips, lean: 40, neckFlex: -20, kneeL: 86, kneeR: 3 },
-      place: { pelvis: { z: -19 }, kneeL: { x: 72 }, hand: { y: 9, z: 26 } },
+      pose: { ...squareHips, lean: 40, neckFlex: -20, kneeL: 94, kneeR: 3 },
+      place: { pelvis: { z: -21 }, kneeL: { x: 79 }, hand: { y: 9, z: 26 } },
     },
   ),
   view: { around: -12, above: 8 },

@@ -17,7 +17,7 @@ export const motion: Motion = {
       hipOutR: 3,
       hipTurnR: 0,
       hipFlexR: 4,
-      kneeR: 80,
+      kneeR: 62,
       ankleR: -20,
       elbowL: 6,
     },
@@ -40,6 +40,6 @@ export const motion: Motion = {
       place: { ballL: { on: floor }, pelvis: { x: 1.5, z: 12 } },
     },
   ],
-  view: { around: 140, above: 8, focus: lowerLegs },
-  formView: { around: 108, above: 8 },
+  view: { around: 128, above: 8, focus: [...lowerLegs, 'handL'] },
+  formView: { around: 96, above: 8 },
 };
