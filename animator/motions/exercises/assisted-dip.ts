@@ -14,6 +14,6 @@ export const motion: Motion = {
     },
   },
   keys: uprightDip({ pose: { y: 130, knee: 95, ankle: -45, armRaise: 12, armPlane: 0, armTurn: 0, pronate: 90 } }),
-  view: { around: 122, above: 12, focus: upperBody },
+  view: { around: 122, above: 12, focus: [...upperBody, 'shinL', 'shinR'] },
   formView: { around: -88, above: 8 },
 };

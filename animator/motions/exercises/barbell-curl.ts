@@ -7,6 +7,6 @@ export const motion: Motion = {
   props: [bar],
   always: { place: { hand: { grip: bar.handle, thumb: 'out', x: 22 } } },
   keys: standingCurl(0),
-  view: { around: 22, above: 8, focus: upperBody },
+  view: { around: 46, above: 10, focus: upperBody },
   formView: { around: -55, above: 8 },
 };

@@ -7,6 +7,6 @@ export const motion: Motion = {
   props: [tower],
   always: { place: { hand: { grip: tower.handle, thumb: 'out', x: 21 } } },
   keys: standingCurl(0),
-  view: { around: 48, above: 8, focus: upperBody },
+  view: { around: 60, above: 8, focus: upperBody },
   formView: { around: -80, above: 8 },
 };

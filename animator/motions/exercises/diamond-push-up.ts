@@ -27,6 +27,6 @@ export const motion: Motion = {
       place: { chest: { y: 24 }, elbow: { x: 28 }, hand: { faces: [-0.17, -1, -0.1] } },
     },
   ],
-  view: { around: 98, above: 22, focus: upperBody },
-  formView: { around: 32, above: 16 },
+  view: { around: 54, above: 24, focus: upperBody },
+  formView: { around: -88, above: 10 },
 };

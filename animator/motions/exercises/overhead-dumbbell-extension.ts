@@ -22,10 +22,10 @@ export const motion: Motion = {
     {
       name: 'behind the head',
       effort: 0.4,
-      pose: { armRaise: 166, armPlane: 76, elbow: 116 },
+      pose: { armRaise: 166, armPlane: 76, elbow: 124 },
       place: { hand: { faces: [0, 1, -0.2] } },
     },
   ],
-  view: { around: 50, above: 8, focus: upperBody },
+  view: { around: 66, above: 6, focus: upperBody },
   formView: { around: -98, above: 8 },
 };

@@ -7,6 +7,6 @@ export const motion: Motion = {
   props: [bar],
   always: { place: { hand: { grip: bar.handle, thumb: 'in', x: 22 } } },
   keys: standingCurl(172),
-  view: { around: 30, above: 10, focus: upperBody },
+  view: { around: 44, above: 12, focus: upperBody },
   formView: { around: -55, above: 8 },
 };

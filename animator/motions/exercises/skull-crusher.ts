@@ -19,6 +19,6 @@ export const motion: Motion = {
     },
     { name: 'above the forehead', effort: 0.4, pose: { elbow: 106 } },
   ],
-  view: { around: 50, above: 16, focus: upperBody },
+  view: { around: 62, above: 30, focus: upperBody },
   formView: { around: -72, above: 20 },
 };

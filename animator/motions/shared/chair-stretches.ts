@@ -24,7 +24,7 @@ export const sittingTall: Key = {
 
 export const headAndShoulders = ['head', 'chest2', 'clavicleL', 'clavicleR'] as const;
 
-/** The left palm against the side of the seat, with the fingers under it. Wants `hands: 'cup'`. */
+/** The left palm against the side of the seat, with the fingers under it. Requires the `clasp` hand shape. */
 export const seatEdge = (z: number): Goal => ({ x: 23.2, y: 45, z, faces: 'in', points: 'down' });
 
 export const handsBehindHead: Places = { hand: { on: skinOf('head', [0.75, 0.15, -1]) } };

@@ -13,7 +13,7 @@ export const motion: Motion = {
       through: true,
       seconds: 0.9,
       effort: 0.1,
-      pose: { ...tallBack, lean: -5, hipFlexL: 115, hipOutL: 22, hipTurnL: 45, kneeL: 85 },
+      pose: { ...tallBack, lean: -5, hipFlexL: 120, hipOutL: 24, hipTurnL: 42, kneeL: 102 },
       place: { footL: 'free', hand: 'free', wristL: { x: 30, y: 86, z: 22 }, wristR: { x: -19, y: 80, z: 22 } },
     },
     {

@@ -22,7 +22,8 @@ export const motion: Motion = {
       seconds: 0.8,
       effort: 0.1,
       pose: { ...turned, neckFlex: 8, armRaiseR: 125, armPlaneR: 55, armTurnR: 15, elbowR: 96, pronateR: 70 },
-      place: { handL: { ...seatEdge(2), x: 27, y: 46 } },
+      place: { handL: { ...seatEdge(2), x: 29, y: 46 } },
+      hands: { L: 'clasp' },
     },
     {
       name: 'hand on the head',
@@ -34,7 +35,7 @@ export const motion: Motion = {
         handL: seatEdge(2),
         handR: { on: skinOf('head', [0, 1, -0.6]), points: [0.7, -0.2, -0.7] },
       },
-      hands: 'cup',
+      hands: { L: 'clasp', R: 'cup' },
     },
     {
       name: 'nose to the armpit',
