@@ -24,7 +24,7 @@ export const motion: Motion = {
     {
       name: 'folded',
       seconds: 2.4,
-      pose: { lean: 28, lowerFlex: 26, upperFlex: 16, neckFlex: 18, lowerTwist: 6, upperTwist: 6, lowerSide: 12 },
+      pose: { lean: 38, lowerFlex: 20, upperFlex: 8, neckFlex: 12, lowerTwist: 6, upperTwist: 6, lowerSide: 12 },
       place: {
         handL: { on: skinOf('shinL', 'left', 16) },
         handR: { on: skinOf('shinL', 'right', 16) },
@@ -32,7 +32,7 @@ export const motion: Motion = {
         elbowL: { x: 30 },
         elbowR: { x: -12 },
       },
-      hands: 'cup',
+      hands: 'clasp',
     },
   ],
 };

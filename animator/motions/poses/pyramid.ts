@@ -25,15 +25,15 @@ export const motion: Motion = {
       name: 'hinging',
       through: true,
       seconds: 1.25,
-      pose: { lean: 66, lowerFlex: 4, knee: 3, armRaise: 62, armPlane: 80 },
+      pose: { lean: 66, lowerFlex: 4, knee: 3, armRaise: 62, armPlane: 80, pronate: 130 },
     },
     {
       name: 'pyramid',
       seconds: 1.5,
       pose: { lean: 96, lowerFlex: 18, upperFlex: 12, neckFlex: 14, knee: 3 },
       place: {
-        fingertipsL: { on: floor, x: 27, z: 48, faces: 'in' },
-        fingertipsR: { on: floor, x: -13, z: 48, faces: 'in' },
+        fingertipsL: { on: floor, x: 25, z: 54, points: [0, -0.7, 0.7], thumb: 'in' },
+        fingertipsR: { on: floor, x: -13, z: 54, points: [0, -0.7, 0.7], thumb: 'in' },
         head: { x: 6 },
       },
       hands: 'cup',
