@@ -29,7 +29,7 @@ export const motion: Motion = {
     {
       name: 'head dropped',
       seconds: 1.3,
-      pose: { ...folded, lean: 63, lowerSide: -13, upperSide: -16, neckFlex: 16, elbowL: 4 },
+      pose: { ...folded, lean: 66, upperFlex: 14, lowerSide: -13, upperSide: -16, neckFlex: 18, elbowL: 4 },
     },
   ],
   view: { around: 56, above: 48 },

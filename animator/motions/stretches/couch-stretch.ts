@@ -4,7 +4,7 @@ import { hipsLevel, rightLegComingForward } from '../shared/floor-stretches';
 const behind = wall({ side: 'behind', distance: 20 });
 
 export const motion: Motion = {
-  props: [behind, mat({ at: [0, 76] })],
+  props: [behind, mat({ at: [-4, 76], width: 80 })],
   exit: true,
   keys: [
     {
@@ -54,7 +54,7 @@ export const motion: Motion = {
     {
       name: 'trunk lifted',
       seconds: 1.4,
-      pose: { ...hipsLevel, lean: 14, lowerFlex: -6, upperFlex: -3, lowerSide: 0, upperSide: 0, neckFlex: 0 },
+      pose: { ...hipsLevel, lean: 7, lowerFlex: -4, upperFlex: -3, lowerSide: 0, upperSide: 0, neckFlex: 0 },
       place: {
         pelvis: { x: 0, z: 15 },
         kneeR: { x: -20 },

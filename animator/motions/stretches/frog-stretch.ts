@@ -27,7 +27,7 @@ export const motion: Motion = {
       pose: { ...hipsLevel, wrist: 0 },
       place: { ...kneesAt(44), ...mirrored({ place: forearmDown }).place, pelvis: { x: 0, z: -2 } },
     },
-    { name: 'hips back', seconds: 1.3, pose: toesOut, place: { ...kneesAt(45), pelvis: { x: 0, z: -11 } } },
+    { name: 'hips back', seconds: 1.3, pose: toesOut, place: { ...kneesAt(45), pelvis: { x: 0, z: -8 } } },
   ],
-  view: { around: 122, above: 16 },
+  view: { around: 134, above: 10 },
 };

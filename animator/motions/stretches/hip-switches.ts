@@ -7,7 +7,15 @@ export const motion: Motion = {
   props: [wideMat(14)],
   keys: [
     left,
-    { name: 'knees up', base: leaningOnHands, through: true, seconds: 1.2, effort: 0.3, place: { knee: { x: 28 } } },
+    {
+      name: 'knees up',
+      base: leaningOnHands,
+      through: true,
+      seconds: 1.2,
+      effort: 0.3,
+      pose: { ankle: -30 },
+      place: { knee: { x: 28 } },
+    },
     { ...mirrored(left), name: 'knees to the right' },
   ],
   view: { around: -62, above: 28 },

@@ -9,13 +9,13 @@ const kneesLeft: Key = {
   seconds: 1.2,
   pause: 0.3,
   effort: 1,
-  pose: { turn: 0, roll: 32, lowerTwist: -11, upperTwist: -21 },
+  pose: { turn: 0, roll: 42, lowerTwist: -13, upperTwist: -29 },
   place: {
     heelL: { on: floor, slides: true, x: 5, z: 43 },
-    heelR: { x: -3, y: 7, z: 43 },
+    heelR: { x: -2, y: 8, z: 43 },
     chest: { x: 0 },
-    kneeL: { x: 31 },
-    kneeR: { from: 'kneeL', x: -9, y: 8 },
+    kneeL: { x: 37 },
+    kneeR: { from: 'kneeL', x: -8, y: 9 },
   },
 };
 

@@ -8,6 +8,7 @@ const backLeg = (z: number): Places => ({
 
 export const motion: Motion = {
   props: [mat({ at: [-9, -12], width: 76 })],
+  lit: { adductors: 'R' },
   always: { pose: { elbow: 4, ankleL: -64 } },
   keys: [
     {

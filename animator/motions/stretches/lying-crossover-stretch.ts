@@ -9,7 +9,7 @@ const crossed = {
   upperTwist: 44,
   hipFlexL: 84,
   hipOutL: -28,
-  hipTurnL: 0,
+  hipTurnL: 20,
   kneeL: 92,
   hipOutR: 0,
   hipFlexR: -3,

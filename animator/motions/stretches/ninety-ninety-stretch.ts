@@ -75,5 +75,5 @@ export const motion: Motion = {
       },
     },
   ],
-  view: { around: 158, above: 44 },
+  view: { around: -46, above: 36 },
 };

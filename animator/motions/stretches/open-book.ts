@@ -2,7 +2,7 @@ import { floor, mat, type Motion } from '../../motion';
 import { curledOnSide, headRest } from '../shared/floor-stretches';
 
 const armLong = { armRaiseL: 90, elbowL: 4, wristL: 0 };
-const pillow = headRest(-80);
+const pillow = headRest(-78);
 
 export const motion: Motion = {
   props: [pillow, mat({ at: [-12, 24], turn: 90, width: 110 })],
@@ -50,7 +50,7 @@ export const motion: Motion = {
       pose: {
         ...armLong,
         roll: 8,
-        armPlaneL: -18,
+        armPlaneL: -26,
         armTurnL: 70,
         pronateL: 70,
         lowerTwist: 13,

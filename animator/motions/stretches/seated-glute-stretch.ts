@@ -16,13 +16,13 @@ export const motion: Motion = {
       through: true,
       seconds: 1.1,
       pose: { lean: -20, lowerFlex: 13, ankleL: -20 },
-      place: { footL: { x: -3, y: 26, z: 54 } },
+      place: { footL: { x: -3, y: 28, z: 52 } },
     },
     {
       name: 'foot planted',
       seconds: 0.8,
       pose: { lean: -18, lowerFlex: 14 },
-      place: { footL: { on: floor, x: -22, z: 46, points: [-0.15, 0, 1] }, kneeL: { x: 0 } },
+      place: { footL: { on: floor, x: -22, z: 38, points: [-0.15, 0, 1] }, kneeL: { x: 0 } },
     },
     {
       name: 'hands rising',
@@ -47,5 +47,5 @@ export const motion: Motion = {
       place: { kneeL: { x: -7 } },
     },
   ],
-  view: { around: 74, above: 22 },
+  view: { around: 38, above: 30 },
 };

@@ -1,7 +1,7 @@
 import { floor, mat, mirrored, skinOf, type Motion } from '../../motion';
 import { curledOnSide, headRest } from '../shared/floor-stretches';
 
-const pillow = headRest(80);
+const pillow = headRest(78);
 
 export const motion: Motion = {
   props: [pillow, mat({ at: [4, 28], turn: 90, width: 120 })],
@@ -49,7 +49,7 @@ export const motion: Motion = {
       effort: 0.2,
       place: { forearmL: { points: 'up' }, handR: { from: 'wristL', x: 3, y: -2, z: 0, faces: 'right' } },
       pose: { wristR: 0 },
-      hands: { R: 'cup' },
+      hands: { R: 'grip' },
     },
     {
       name: 'forearm eased down',
@@ -61,5 +61,5 @@ export const motion: Motion = {
       pose: { wristR: -10 },
     },
   ],
-  view: { around: -8, above: 26 },
+  view: { around: 6, above: 36, focus: ['pelvis', 'head', 'armL', 'armR', 'handL', 'handR'] },
 };
