@@ -96,6 +96,8 @@ export interface Motion {
   braced?: boolean;
   /** Which side is lit, for all muscles or by muscle id. Otherwise the left in a sided movement, else both. */
   lit?: LitSide | Record<string, LitSide>;
+  /** The eyes are closed on every frame. */
+  eyesClosed?: boolean;
   view?: View;
   /** An exercise's second camera. */
   formView?: View;

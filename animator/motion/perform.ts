@@ -76,6 +76,7 @@ function performanceOf(movement: Movement, figure: Figure): Performance {
     keys: written.map(({ key, body, misses }, moment) => ({ name: key.name, moment, body, misses })),
     peak: efforts.indexOf(Math.max(...efforts)),
     lit: litMuscles(movement),
+    eyesClosed: motion.eyesClosed,
     views: { main: motion.view, form: motion.formView },
     fixedPieces: [...mat, ...scene.props.flatMap(({ fixed }) => fixed)],
     frameAt: (moment) => solvedAt(moment).frame,

@@ -50,6 +50,7 @@ export interface Performance {
   /** The moment that shows the movement best, for its thumbnail and cover. */
   peak: number;
   lit: LitMuscle[];
+  eyesClosed?: boolean;
   /** `form` is a repetition's second camera. Every other clip is seen from `main`. */
   views: { main?: View; form?: View };
   fixedPieces: Piece[];

@@ -7,6 +7,7 @@ import { bodyView } from '../rig/body-view';
 export interface Setting {
   lit: LitMuscle[];
   fixedPieces: Piece[];
+  eyesClosed?: boolean;
   /** The middle of the floor that takes shadows. */
   centre: { x: number; z: number };
 }
@@ -19,5 +20,5 @@ export function settingFor(frames: readonly Frame[], lit: LitMuscle[], fixedPiec
 
 export function settingOf(performance: Performance) {
   const frames = performance.keys.map(({ moment }) => performance.frameAt(moment));
-  return settingFor(frames, performance.lit, performance.fixedPieces);
+  return { ...settingFor(frames, performance.lit, performance.fixedPieces), eyesClosed: performance.eyesClosed };
 }

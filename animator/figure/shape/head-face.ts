@@ -1,4 +1,5 @@
 // The features of the face's left half, in bind coordinates.
+import { Vector3 } from 'three';
 import { smoothstep, type Vec3 } from '../../rig/maths';
 import { curve, mound } from './head-curves';
 import { blend, carve, cone, ellipsoid, length } from './solids';
@@ -54,13 +55,29 @@ const lowerLid = curve([1.55, 168.1], [2.3, 167.98], [3.2, 167.87], [4, 167.98],
 const fromEye = ([x, y, z]: Vec3) => length((x - EYE[0]) * 0.88, y - EYE[1], z - EYE[2]) - EYE_RADIUS;
 /** Positive between the lids. */
 const eyeOpening = (x: number, y: number) => Math.min(upperLid(x) - y, y - lowerLid(x), x - 1.55, 4.65 - x);
+const getLidThickness = (y: number) => 0.1 + 0.12 * smoothstep(167.9, 168.6, y);
 
 export function withEye(face: number, p: Vec3) {
   const [x, y] = p;
-  const lidThickness = 0.1 + 0.12 * smoothstep(167.9, 168.6, y);
+  const lidThickness = getLidThickness(y);
   const lidded = blend(face, fromEye(p) - lidThickness, 0.3 + 0.5 * smoothstep(168.6, 167.6, y));
   const open = smoothstep(-0.17, 0.17, eyeOpening(x, y));
   return lidded + open * lidThickness;
+}
+
+/**
+ * The closed upper lid over a skin point. `coverage` and `brightness` run from 0 to 1, and `offset` is the lid's
+ * distance from the open eye along `normal`.
+ */
+export function sampleClosedLid([x, y, z]: Vec3) {
+  const opening = eyeOpening(x, y);
+  const lashes = mound((y - lowerLid(x)) / 0.2) * smoothstep(1.4, 2, x) * smoothstep(4.9, 4.4, x);
+  return {
+    coverage: z > 5 ? smoothstep(-0.55, -0.3, opening) : 0,
+    brightness: 0.88 * (1 - 0.92 * lashes),
+    offset: smoothstep(-0.17, 0.17, opening) * getLidThickness(y),
+    normal: new Vector3(0.88 * (x - EYE[0]), y - EYE[1], z - EYE[2]).normalize(),
+  };
 }
 
 /** 0 to 1: how much of an eyebrow lies here. */

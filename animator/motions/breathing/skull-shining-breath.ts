@@ -4,6 +4,7 @@ import { sittingTall } from '../shared/breath';
 const easy = { chest: 0.5, belly: 0.7 };
 
 export const motion: Motion = {
+  eyesClosed: true,
   keys: [
     {
       name: 'rest',

@@ -4,6 +4,7 @@ import { armsRestingOpen } from '../shared/resting';
 const arms = armsRestingOpen(28);
 
 export const motion: Motion = {
+  eyesClosed: true,
   keys: [
     { name: 'knees bent', base: lyingOnBack({ kneesBent: true, feet: 56 }) },
     {

@@ -4,6 +4,7 @@ import { armsRestingOpen } from '../shared/resting';
 const support = wall({ side: 'front', distance: 22 });
 
 export const motion: Motion = {
+  eyesClosed: true,
   props: [support, mat({ at: [0, -70], length: 183 })],
   keys: [
     {

@@ -5,6 +5,7 @@ const arms = armsRestingOpen(38);
 const solesTogether: Places = { instep: { on: floor, slides: true, x: 3.8, z: 49, faces: 'in', points: 'forward' } };
 
 export const motion: Motion = {
+  eyesClosed: true,
   keys: [
     {
       name: 'lying',

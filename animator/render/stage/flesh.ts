@@ -1,4 +1,5 @@
 import { BufferAttribute, BufferGeometry, DynamicDrawUsage, Mesh, ShaderMaterial } from 'three';
+import { closeEyes } from '../../figure/closed-eyes';
 import { MUSCLES_PER_VERTEX, type Figure } from '../../figure/figure';
 import { meshNormals } from '../../figure/mesh-normals';
 import { skin } from '../../figure/skin';
@@ -14,6 +15,7 @@ export interface Flesh {
   mesh: Mesh<BufferGeometry, ShaderMaterial>;
   /** Colours these muscles and no others. */
   light(lit: readonly LitMuscle[]): void;
+  setEyesClosed(eyesClosed: boolean): void;
   /** Lit muscles swell and brighten as `effort` goes from 0 to 1. */
   pose(stance: Stance, effort: number): void;
 }
@@ -37,19 +39,25 @@ export function litShares(figure: Figure, lit: readonly LitMuscle[]) {
   return shares;
 }
 
+/** Stretched skin is shaded by its posed triangles, so only the sculpted detail that they lack is skinned. */
+function subtractMeshNormals(figure: Figure): Figure {
+  const faceted = meshNormals(figure.index, figure.position);
+  return { ...figure, normal: figure.normal.map((value, index) => value - faceted[index]) };
+}
+
 export function createFlesh(figure: Figure): Flesh {
   const everyVertex = new Uint32Array(figure.vertexCount).map((_, vertex) => vertex);
   const position = figure.position.slice();
   const normal = figure.normal.slice();
-  // Stretched skin is shaded by its posed triangles. Only the sculpted detail that they lack turns with the bones.
-  const faceted = meshNormals(figure.index, figure.position);
-  const detailed = { ...figure, normal: figure.normal.map((value, at) => value - faceted[at]) };
+  const faceted = new Float32Array(normal.length);
+  let detailed = subtractMeshNormals(figure);
+  const toneAttribute = new BufferAttribute(figure.tone.slice(), 2);
   const geometry = new BufferGeometry()
     .setIndex(new BufferAttribute(figure.index, 1))
     .setAttribute('position', new BufferAttribute(position, 3).setUsage(DynamicDrawUsage))
     .setAttribute('normal', new BufferAttribute(normal, 3).setUsage(DynamicDrawUsage))
     .setAttribute('grain', new BufferAttribute(figure.grain, 4))
-    .setAttribute('tone', new BufferAttribute(figure.tone, 2))
+    .setAttribute('tone', toneAttribute)
     .setAttribute('cover', new BufferAttribute(figure.cover, 3));
   const lighting = new BufferAttribute(litShares(figure, []), 2);
   geometry.setAttribute('lit', lighting);
@@ -64,6 +72,11 @@ export function createFlesh(figure: Figure): Flesh {
     mesh,
     light(lit) {
       lighting.set(litShares(figure, lit)).needsUpdate = true;
+    },
+    setEyesClosed(eyesClosed) {
+      const bindFigure = eyesClosed ? closeEyes(figure) : figure;
+      detailed = subtractMeshNormals(bindFigure);
+      toneAttribute.set(bindFigure.tone).needsUpdate = true;
     },
     pose(stance, effort) {
       skin(detailed, stance, everyVertex, position, normal);

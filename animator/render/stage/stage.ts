@@ -69,8 +69,9 @@ export function createStage(figure: Figure) {
   };
 
   return {
-    dress({ lit, fixedPieces, centre }: Setting) {
+    dress({ lit, fixedPieces, centre, eyesClosed = false }: Setting) {
       flesh.light(lit);
+      flesh.setEyesClosed(eyesClosed);
       fixed.show(fixedPieces);
       fixedCasters = casters(fixedPieces);
       floor.centreOn(centre.x, centre.z);
