@@ -2,6 +2,7 @@ import { crossLegged, type Motion } from '../../motion';
 import { emptyChest, fullChest, sittingTall } from '../shared/breath';
 
 export const motion: Motion = {
+  eyesClosed: true,
   always: {
     pose: sittingTall,
     place: {

@@ -7,6 +7,7 @@ const overNavel = (z: number): Places => ({
 });
 
 export const motion: Motion = {
+  eyesClosed: true,
   always: {
     pose: { ...sittingTall, upperFlex: 0, neckFlex: 3 },
     place: { handR: { on: skinOf('chest', 'forward', 1), points: [1, 0.5, 0] } },
