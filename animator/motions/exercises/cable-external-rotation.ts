@@ -14,6 +14,6 @@ export const motion: Motion = {
     { name: 'across the stomach', base: standing({ x: 14 }), pose: { armTurnL: -55 } },
     { name: 'turned out', pause: 0.3, pose: { armTurnL: 45, elbowL: 83, shoulderForwardL: -4 } },
   ],
-  view: { around: 145, above: 16 },
+  view: { around: 118, above: 30 },
   formView: { around: 12, above: 14 },
 };

@@ -12,6 +12,6 @@ export const motion: Motion = {
     barOverShoulders(hookedOn(bench), -44),
     { name: 'on the lower chest', pose: { wrist: -10 }, place: { hand: { y: 79, z: -33 }, forearm: { points: 'up' } } },
   ],
-  view: { around: 145, above: 32 },
-  formView: { around: 48, above: 26 },
+  view: { around: 163, above: 38 },
+  formView: { around: 60, above: 26 },
 };
