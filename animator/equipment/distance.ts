@@ -40,10 +40,3 @@ export function distanceTo({ shape, position, rotation }: Piece): (point: Vector
       m[2] * x + m[6] * y + m[10] * z + m[14],
     );
 }
-
-/** No part of the piece is further than this from its position. */
-export function boundingRadius({ shape }: Piece) {
-  if (shape.kind === 'box') return Math.hypot(...shape.size) / 2;
-  const { radius, middle, half } = boundingCylinder(shape);
-  return Math.hypot(radius, Math.abs(middle) + half);
-}

@@ -14,8 +14,6 @@ export const handsOnHips: Places = {
   elbow: { rides: 'pelvis', z: -11 },
 };
 export const handsOnThighs: Places = { hand: { on: skinOf('thigh', [0.15, 0, 1], 4) } };
-/** Wants `hands: 'prayer'`. */
-export const palmsAtChest: Places = { hand: { rides: 'chest', x: 0, y: -2, z: 22, faces: 'in', points: [0, 1, 0.45] } };
 
 /** `x` is each ankle's distance from the middle. */
 export const standing = ({ x = 11, z = 0, toesOut = 6, on = floor } = {}): Posture => ({

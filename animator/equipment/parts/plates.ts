@@ -9,7 +9,7 @@ export const PLATES = {
 };
 export type PlateSize = keyof typeof PLATES;
 
-export const SLEEVE_RADIUS = 2.5;
+const SLEEVE_RADIUS = 2.5;
 
 /** A hub and a rim with a thin web between them. */
 function plateProfile(size: PlateSize): Profile {
