@@ -1,5 +1,5 @@
 import * as Primitive from '@rn-primitives/alert-dialog';
-import { useRef } from 'react';
+import { useId, useRef } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { classes } from '@/lib/classes';
@@ -37,6 +37,8 @@ export function AlertDialog({
   secondary,
   onDismiss,
 }: AlertDialogProps) {
+  // The native PortalHost reconciles by index, so an unkeyed dialog would inherit the previous one's back handler.
+  const portalKey = useId();
   const primaryButton = useRef<View>(null);
   const { height } = useWindowDimensions();
   const returnFocus = useReturnFocus(open);
@@ -45,8 +47,13 @@ export function AlertDialog({
   return (
     <Primitive.Root open onOpenChange={() => onDismiss?.()} style={{ position: 'absolute' }}>
       <Primitive.Portal>
-        <View accessibilityViewIsModal className={classes(OVERLAY_CLASSES, 'items-center justify-center p-5')}>
+        <View
+          key={portalKey}
+          accessibilityViewIsModal
+          className={classes(OVERLAY_CLASSES, 'items-center justify-center p-5')}
+        >
           <Primitive.Content
+            collapsable={false}
             onCloseAutoFocus={returnFocus}
             onOpenAutoFocus={() => primaryButton.current?.focus()}
             style={{ width: '100%', maxWidth: 380 }}

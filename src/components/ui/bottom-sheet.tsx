@@ -39,7 +39,13 @@ export function BottomSheet({ open, ...panel }: BottomSheetProps) {
             onPress={() => panel.onClose()}
             className="pointer-events-auto absolute inset-0"
           />
-          <Primitive.Content onCloseAutoFocus={returnFocus} onInteractOutside={(event) => event.preventDefault()}>
+          <Primitive.Content
+            collapsable={false}
+            // The default claims the touch responder, which disables a descendant ScrollView on iOS and Android.
+            onStartShouldSetResponder={undefined}
+            onCloseAutoFocus={returnFocus}
+            onInteractOutside={(event) => event.preventDefault()}
+          >
             <Panel {...panel} />
           </Primitive.Content>
         </View>
@@ -73,9 +79,12 @@ function Panel({ title, onClose, children }: Omit<BottomSheetProps, 'open'>) {
           <View collapsable={false} className="gap-2 px-5 py-2">
             <View className="h-1 w-10 self-center rounded-full bg-outline" />
             <View className="flex-row items-center gap-3">
-              <Primitive.Title asChild>
-                <Heading className="flex-1 select-none">{title}</Heading>
-              </Primitive.Title>
+              {/* The native Title ignores asChild and nests the Heading in a Text, so flex belongs on a wrapper. */}
+              <View className="flex-1">
+                <Primitive.Title asChild>
+                  <Heading className="select-none">{title}</Heading>
+                </Primitive.Title>
+              </View>
               <IconButton icon="close" label="Close" onPress={() => onClose()} />
             </View>
           </View>
