@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const type = (fontSize: number, lineHeight: number) => ({ fontSize, lineHeight });
 
@@ -11,7 +12,9 @@ const SIZES = {
 /** Player's measures for a small phone, a usual one and a tablet. */
 export function usePlayerSizes() {
   const { width, height } = useWindowDimensions();
-  const isCompact = height < 720;
-  const roomy = width >= 600 && height >= 900 ? SIZES.large : SIZES.regular;
+  const insets = useSafeAreaInsets();
+  const safeHeight = height - insets.top - insets.bottom;
+  const isCompact = safeHeight < 720;
+  const roomy = width >= 600 && safeHeight >= 900 ? SIZES.large : SIZES.regular;
   return { ...(isCompact ? SIZES.compact : roomy), isCompact };
 }
