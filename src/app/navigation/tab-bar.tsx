@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { pressOnSpace } from '@/components/ui/press-on-space';
@@ -9,10 +9,16 @@ import type { TabName } from '@/lib/routes';
 
 const ICONS = { Body: 'body', Stretch: 'timer', Yoga: 'leaf', Favourites: 'heart', Settings: 'settings' } as const;
 
+/** iOS maps neither `tab` nor `tablist` to a trait. VoiceOver identifies tabs by a `tabbar` container. */
+const TAB_LIST_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation" className="border-t border-line bg-ground" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-[680px] flex-row self-center">
+      <View {...TAB_LIST_ROLE} collapsable={false} className="w-full max-w-[680px] flex-row self-center">
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
           const icon = ICONS[name as TabName];

@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 
+import { LiveRegion } from '@/components/ui/live-region';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { MatchList } from '@/features/search/components/MatchList';
@@ -13,15 +14,16 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const query = useDeferredValue(text.trim());
   const matches = useMatches(query);
   const searched = query !== '';
+  const resultCount = searched ? counted(matches.length, 'result') : undefined;
 
   return (
     <Screen
       title="Search"
       onBack={navigation.goBack}
       actions={
-        <Text variant="fact" aria-live="polite">
-          {searched && counted(matches.length, 'result')}
-        </Text>
+        <LiveRegion message={resultCount}>
+          <Text variant="fact">{resultCount}</Text>
+        </LiveRegion>
       }
     >
       <SearchField value={text} onChange={setText} />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 
@@ -12,6 +12,12 @@ interface TimeStepperProps {
 }
 
 export function TimeStepper({ item: { movement, seconds, minSec }, onAdjust }: TimeStepperProps) {
+  // Native Text ignores aria-live, and a LiveRegion would announce every row of a list on mount.
+  function adjustAndAnnounce(changeSec: number) {
+    onAdjust(changeSec);
+    AccessibilityInfo.announceForAccessibility(`${seconds + changeSec} seconds`);
+  }
+
   return (
     <View className="flex-row items-center rounded-full bg-raised">
       <IconButton
@@ -22,7 +28,7 @@ export function TimeStepper({ item: { movement, seconds, minSec }, onAdjust }: T
         colour="ink"
         iconSize={20}
         disabled={seconds <= minSec}
-        onPress={() => onAdjust(-STEP_SEC)}
+        onPress={() => adjustAndAnnounce(-STEP_SEC)}
       />
       <Seconds value={seconds} aria-live="polite" maxFontSizeMultiplier={1.2} className="-mx-1 min-w-10 text-center" />
       <IconButton
@@ -33,7 +39,7 @@ export function TimeStepper({ item: { movement, seconds, minSec }, onAdjust }: T
         colour="ink"
         iconSize={20}
         disabled={seconds >= MAX_SEC}
-        onPress={() => onAdjust(STEP_SEC)}
+        onPress={() => adjustAndAnnounce(STEP_SEC)}
       />
     </View>
   );
