@@ -1,14 +1,13 @@
 import type { Equipment, Exercise, ExerciseMuscle, Stretch, YogaPose } from '@/data/schema';
 import { content } from '@/db/content';
 import { coveredMuscleIds } from '@/features/body/muscles';
+import { compareNames } from '@/lib/words';
 
 export type Role = ExerciseMuscle['role'];
 export type Working<Movement> = Movement & { name: string; role: Role };
 
-const { compare } = new Intl.Collator('en');
-
 function primaryFirst(a: Working<object>, b: Working<object>) {
-  if (a.role === b.role) return compare(a.name, b.name);
+  if (a.role === b.role) return compareNames(a.name, b.name);
   return a.role === 'primary' ? -1 : 1;
 }
 

@@ -8,13 +8,13 @@ import { LEVELS, type Level } from '@/data/schema';
 import { content } from '@/db/content';
 import { mediaFor } from '@/db/media';
 import { useAppNavigation } from '@/lib/routes';
-import { capitalise } from '@/lib/words';
+import { capitalise, compareNames } from '@/lib/words';
 
 /** Easiest first, then by name. No level chosen means all of them. */
 const posesAt = (levels: Level[]) =>
   content.poses.all
     .filter(({ level }) => levels.length === 0 || levels.includes(level))
-    .sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || a.englishName.localeCompare(b.englishName));
+    .sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || compareNames(a.englishName, b.englishName));
 
 export function PoseList() {
   const navigation = useAppNavigation();

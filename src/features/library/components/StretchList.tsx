@@ -3,12 +3,13 @@ import { ListRow } from '@/components/ui/list-row';
 import { content } from '@/db/content';
 import { mediaFor } from '@/db/media';
 import { useAppNavigation } from '@/lib/routes';
+import { compareNames } from '@/lib/words';
 
 export function StretchList() {
   const navigation = useAppNavigation();
   return (
     <ColumnList
-      data={[...content.stretches.all].sort((a, b) => a.name.localeCompare(b.name))}
+      data={[...content.stretches.all].sort((a, b) => compareNames(a.name, b.name))}
       renderItem={(stretch) => (
         <ListRow
           title={stretch.name}
