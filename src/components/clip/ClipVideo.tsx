@@ -40,6 +40,8 @@ export function ClipVideo({ clip, playing, rate, loop = false, seek, onTime, onE
     // On iOS the default stops the user's music, even for a silent clip.
     created.audioMixingMode = 'mixWithOthers';
     created.keepScreenOnWhilePlaying = false;
+    // External playback sends the source to an AirPlay receiver without the transform that mirrors the right side.
+    created.allowsExternalPlayback = false;
   });
 
   useEventListener(player, 'statusChange', ({ status }) => {
@@ -51,7 +53,7 @@ export function ClipVideo({ clip, playing, rate, loop = false, seek, onTime, onE
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => onTime?.(currentTime));
   useEventListener(player, 'playToEnd', () => {
-    // iOS also reports the end of each loop.
+    // iOS and Android also report the end of each loop.
     if (!loop) onEnd?.();
   });
 

@@ -36,6 +36,11 @@ test("it mixes with the user's music before it plays", () => {
   expect(playerOf(hold)).toMatchObject({ playing: true, loop: true });
 });
 
+test('external playback is disabled', () => {
+  render(<ClipView clip={hold} label="Clip" />);
+  expect(playerOf(hold).allowsExternalPlayback).toBe(false);
+});
+
 test('the hold waits, loaded, until the entry ends', () => {
   render(<ClipView entry={entry} clip={hold} label="Clip" />);
   load(entry);
