@@ -1,10 +1,13 @@
 import { useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { classes } from '@/lib/classes';
 import { colours } from '@/lib/theme';
+
+/** Android uses `selectionColor` as the highlight unchanged, so it needs an alpha channel to keep the text legible. */
+const SELECTION_COLOUR = Platform.select({ android: `${colours.lime}55`, default: colours.lime });
 
 export function SearchField({ value, onChange }: { value: string; onChange: (text: string) => void }) {
   const input = useRef<TextInput>(null);
@@ -39,7 +42,9 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
         enterKeyHint="search"
         keyboardAppearance="dark"
         placeholderTextColor={colours.muted}
-        selectionColor={colours.lime}
+        selectionColor={SELECTION_COLOUR}
+        cursorColor={colours.lime}
+        selectionHandleColor={colours.lime}
         className="min-h-11 min-w-0 flex-1 font-sans text-[16px] text-ink web:!outline-none"
       />
       {value !== '' && (
