@@ -12,7 +12,7 @@ import {
 } from './user-schema';
 
 /** Raise this when a stored shape changes, and keep reading the older ones. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 const envelope = v.object({ format: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.optional(v.unknown()) });
 

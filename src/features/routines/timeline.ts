@@ -5,7 +5,7 @@ import type { CustomTime } from '@/db/user-schema';
 import { clampSeconds, MIN_SEC, savedSeconds, STEP_SEC } from './custom-times';
 import { entryMs, exitMs, findMovement, roundMs, toMs, type Movement, type MovementLibrary } from './movement';
 
-export const TRANSITION_MS = 5000;
+const TRANSITION_MS = 5000;
 /** The least time in a position between getting in and coming out. */
 const SHORTEST_HOLD_MS = 5000;
 

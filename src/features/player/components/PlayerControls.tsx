@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import type { Routine } from '@/data/schema';
+import { adjustTime } from '@/features/routines/adjust-time';
 import { TimeStepper } from '@/features/routines/components/TimeStepper';
 import { STEP_SEC } from '@/features/routines/custom-times';
-import { adjustTime } from '@/features/routines/hooks/useTimeline';
 import { classes } from '@/lib/classes';
 
 import { useKeys } from '../hooks/useKeys';

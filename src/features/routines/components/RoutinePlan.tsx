@@ -7,7 +7,7 @@ import { WarningBox } from '@/components/ui/warning-box';
 import type { Routine } from '@/data/schema';
 import { useAppNavigation } from '@/lib/routes';
 
-import { adjustTime } from '../hooks/useTimeline';
+import { adjustTime } from '../adjust-time';
 import type { Movement } from '../movement';
 import type { Timeline } from '../timeline';
 import { BreathPace } from './BreathPace';

@@ -3,10 +3,9 @@ import { useMemo } from 'react';
 import type { Routine } from '@/data/schema';
 import { movementFor } from '@/db/content';
 import { mediaFor } from '@/db/media';
-import { updateTable, usePref, useTable } from '@/db/user-store';
+import { usePref, useTable } from '@/db/user-store';
 
-import { clampSeconds, withCustomTime } from '../custom-times';
-import { buildTimeline, type TimelineItem } from '../timeline';
+import { buildTimeline } from '../timeline';
 
 /** A routine's timeline, with the user's own times and their time to change sides. */
 export function useTimeline(routine: Routine) {
@@ -19,9 +18,3 @@ export function useTimeline(routine: Routine) {
 }
 
 export const useRoutineTotalSec = (routine: Routine) => useTimeline(routine).totalMs / 1000;
-
-/** Saves a longer or shorter time for an item, within its limits. */
-export function adjustTime(routine: Routine, item: TimelineItem, changeSec: number) {
-  const seconds = clampSeconds(item.seconds + changeSec, item.minSec);
-  updateTable('customTimes', (times) => withCustomTime(times, routine, item.index, seconds));
-}
