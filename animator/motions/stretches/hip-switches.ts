@@ -1,7 +1,16 @@
 import { mirrored, type Key, type Motion } from '../../motion';
 import { kneesToLeft, leaningOnHands, wideMat } from '../shared/floor-stretches';
 
-const left: Key = { ...kneesToLeft, base: leaningOnHands, seconds: 1.2, pause: 0.4, effort: 1 };
+// The trailing hip is at its internal rotation limit, so the pelvis rolls further to lower that knee.
+const left: Key = {
+  ...kneesToLeft,
+  base: leaningOnHands,
+  seconds: 1.2,
+  pause: 0.4,
+  effort: 1,
+  pose: { ...kneesToLeft.pose, turn: 22, lean: -36, tilt: 12, roll: 38, upperTwist: -26 },
+  place: { ...kneesToLeft.place, kneeL: { y: 8 }, kneeR: { y: 7 } },
+};
 
 export const motion: Motion = {
   props: [wideMat(14)],
