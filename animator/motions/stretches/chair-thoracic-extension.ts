@@ -21,5 +21,5 @@ export const motion: Motion = {
       place: { elbow: { x: 38 } },
     },
   ],
-  view: { around: 50, above: 12 },
+  view: { around: 125, above: 12 },
 };

@@ -24,5 +24,5 @@ export const motion: Motion = {
       pose: { lean: -112, lowerFlex: 26, hipFlex: 128, hipOut: 4, knee: 138, shoulderForward: 0 },
     },
   ],
-  view: { around: 88, above: 14 },
+  view: { around: 96, above: 5 },
 };

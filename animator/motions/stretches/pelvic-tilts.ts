@@ -19,5 +19,5 @@ export const motion: Motion = {
       pose: { lean: -104, lowerFlex: 18, upperFlex: -3 },
     },
   ],
-  view: { around: 78, above: 6 },
+  view: { around: 92, above: 6 },
 };

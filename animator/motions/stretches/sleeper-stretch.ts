@@ -1,7 +1,8 @@
-import { floor, mat, mirrored, skinOf, type Motion } from '../../motion';
-import { curledOnSide, headRest } from '../shared/floor-stretches';
+import { blanket, floor, mat, mirrored, skinOf, type Motion } from '../../motion';
+import { curledOnSide } from '../shared/floor-stretches';
 
-const pillow = headRest(78);
+// Shorter than `headRest`, which would hide the rear shoulder from the camera.
+const pillow = blanket({ at: [78, 4], height: 14, width: 26, depth: 34 });
 
 export const motion: Motion = {
   props: [pillow, mat({ at: [4, 28], turn: 90, width: 120 })],
@@ -61,5 +62,5 @@ export const motion: Motion = {
       pose: { wristR: -10 },
     },
   ],
-  view: { around: 6, above: 36, focus: ['pelvis', 'head', 'armL', 'armR', 'handL', 'handR'] },
+  view: { around: 50, above: 12, focus: ['pelvis', 'head', 'armL', 'armR', 'handL', 'handR'] },
 };
