@@ -84,7 +84,7 @@ export function hackSquat(options: Placement = {}) {
     ...pad(at(0, 38, -12), front, 38, 96),
     ...yoke.pieces,
     ...[0, 58].map((up) => crossBeam(at(0, up, -22), 26, front)),
-    ...carriage(at(24, -6, -27), at(24, 64, -27), at(0, 56, -44)),
+    ...carriage(at(24, -6, -27), at(24, 64, -27), at(0, 14, -40)),
   ];
   const foot = along(at(16, -78, 32), normal, -8);
   const deck = along(along(foot, normal, -1), pitched(28), 6).setX(0);

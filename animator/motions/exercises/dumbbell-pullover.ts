@@ -8,8 +8,8 @@ export const motion: Motion = {
   props: [bench, weight],
   always: {
     hands: 'cup',
-    pose: { lowerFlex: 0, upperFlex: 0, elbow: 24, pronate: 150 },
-    place: { hand: { grip: weight.handle, x: 5 }, head: { on: bench.back } },
+    pose: { lowerFlex: 0, upperFlex: 0, elbow: 24, pronate: 164, wristSide: 14 },
+    place: { hand: { grip: weight.handle, x: 5.5 }, head: { on: bench.back } },
   },
   keys: [
     {

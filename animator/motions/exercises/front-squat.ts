@@ -5,7 +5,7 @@ const bar = barbell({ plates: 'medium' });
 export const motion: Motion = {
   props: [bar, squatRack({ at: [0, 42], turn: 180 })],
   always: {
-    hands: 'clasp',
+    hands: 'cup',
     pose: {
       lowerFlex: 0,
       upperFlex: -6,

@@ -25,6 +25,6 @@ export const motion: Motion = {
     },
     { name: 'bottom', pose: { knee: 105 }, place: { knee: { x: 22 } } },
   ],
-  view: { around: -44, above: 24 },
+  view: { around: -34, above: 38 },
   formView: { around: 85, above: 10 },
 };

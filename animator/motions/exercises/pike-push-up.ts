@@ -9,9 +9,19 @@ const piked: Posture = {
 export const motion: Motion = {
   always: { pose: { knee: 14, lowerFlex: 14, upperFlex: 0 } },
   keys: [
-    { name: 'upside-down V', base: piked, pose: { elbow: 6, armRaise: 163, armPlane: 65, ankle: -4, neckFlex: 0 } },
-    { name: 'head low', pose: { ankle: -27, neckFlex: -8 }, place: { head: { y: 16, z: 68 }, elbow: { x: 33 } } },
+    {
+      name: 'upside-down V',
+      base: piked,
+      effort: 1,
+      pose: { elbow: 6, armRaise: 163, armPlane: 65, ankle: -4, neckFlex: 0 },
+    },
+    {
+      name: 'head low',
+      effort: 0.55,
+      pose: { ankle: -27, neckFlex: -8 },
+      place: { head: { y: 16, z: 68 }, elbow: { x: 33 } },
+    },
   ],
-  view: { around: 122, above: 0 },
-  formView: { around: -68, above: 10 },
+  view: { around: 28, above: -2 },
+  formView: { around: -92, above: 6 },
 };
