@@ -1,5 +1,5 @@
 import { floor, kneeling, mat, plank, type Motion, type Posture } from '../../motion';
-import { handsWide, pushUp, straightTrunk } from '../shared/push-ups';
+import { createFloorPushUpKeys, handsWide, straightTrunk } from '../shared/push-ups';
 
 const onKnees: Posture = {
   pose: { ...plank().pose, y: 31, z: -5, lean: 56, knee: 36, ankle: -65, toes: 0 },
@@ -7,9 +7,9 @@ const onKnees: Posture = {
 };
 
 export const motion: Motion = {
-  props: [mat({ at: [0, -14], width: 92 })],
+  props: [mat({ at: [0, -14], width: 110 })],
   always: { pose: straightTrunk },
-  keys: pushUp(onKnees, 22, [0, 0]),
+  keys: createFloorPushUpKeys(onKnees, 22, [0, 0]),
   view: { around: 35, above: 2 },
   formView: { around: 88, above: 8 },
 };

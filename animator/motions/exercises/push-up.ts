@@ -1,12 +1,12 @@
 import { floor, plank, type Motion, type Posture } from '../../motion';
-import { handsWide, pushUp, straightBody } from '../shared/push-ups';
+import { createFloorPushUpKeys, handsWide, straightBody } from '../shared/push-ups';
 
 const { pose, place } = plank();
 const onToes: Posture = { pose, place: { ...place, hand: { on: floor, ...handsWide, z: 47 } } };
 
 export const motion: Motion = {
   always: { pose: straightBody },
-  keys: pushUp(onToes, 22, [36, 86]),
+  keys: createFloorPushUpKeys(onToes, 22, [30, 90]),
   view: { around: 35, above: 2 },
   formView: { around: 88, above: 8 },
 };
