@@ -4,11 +4,11 @@ import { emptyChest, fullChest, sittingTall } from '../shared/breath';
 export const motion: Motion = {
   eyesClosed: true,
   always: {
-    pose: sittingTall,
+    pose: { ...sittingTall, wristR: -60 },
     place: {
       // The palm tips up, which keeps the knuckles below the nose and both nostrils in sight.
-      nostrilHoldR: { rides: 'nose', x: 0.3, y: 0.1, z: -0.95, faces: [0.16, 0.45, -0.88], points: [0.2, 0.86, 0.47] },
-      elbowR: { x: -13 },
+      nostrilHoldR: { rides: 'nose', x: 0.3, y: 0.1, z: -0.95, faces: [0.2, 0.66, -0.72], points: [0.15, 0.71, 0.69] },
+      elbowR: { x: -14 },
       head: { x: 0 },
     },
   },
@@ -20,5 +20,5 @@ export const motion: Motion = {
     { name: 'inhale', ...fullChest },
     { name: 'close the right', seconds: 0.4, breath: fullChest.breath, hands: { R: 'thumbCloses' } },
   ],
-  view: { around: 0, above: 15, focus: ['head', 'chest2', 'handR'] },
+  view: { around: 12, above: 16, focus: ['head', 'chest2', 'handR'] },
 };

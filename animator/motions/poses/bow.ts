@@ -1,5 +1,8 @@
-import { floor, lyingOnFront, skinOf, type Motion } from '../../motion';
+import { floor, lyingOnFront, type Motion, type Places } from '../../motion';
 import { longMat } from '../shared/face-down';
+
+/** The palm is offset behind the ankle's axis so that the fingers close on the front of the shin. */
+const anklesHeld: Places = { hand: { rides: 'ankle', x: 3.4, y: 4, z: -2.5, faces: 'in' } };
 
 export const motion: Motion = {
   range: 'advanced',
@@ -33,13 +36,14 @@ export const motion: Motion = {
       pause: 0.3,
       effort: 0.2,
       pose: { lean: 90, lowerFlex: -16, upperFlex: -10, hipFlex: 2, elbow: 6, shoulderForward: -14, pronate: 90 },
-      place: { hand: { on: skinOf('ankle', 'out', -3) } },
+      place: anklesHeld,
       hands: 'clasp',
     },
     {
       name: 'bow',
       seconds: 2.4,
-      pose: { lean: 91, lowerFlex: -42, upperFlex: -30, neckFlex: -24, hipFlex: -28, elbow: 4, shoulderForward: -24 },
+      pose: { lean: 92, lowerFlex: -46, upperFlex: -30, neckFlex: -18, hipFlex: -40, elbow: 4, shoulderForward: -24 },
+      place: { ...anklesHeld, pelvis: { on: floor }, waist: 'free' },
     },
   ],
 };

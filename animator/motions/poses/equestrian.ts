@@ -11,7 +11,7 @@ export const motion: Motion = {
   keys: [
     {
       name: 'forward fold',
-      base: standing({ x: 7, z: 40, toesOut: 0 }),
+      base: standing({ x: 10, z: 40, toesOut: 0 }),
       pose: { lean: 84, lowerFlex: 22, upperFlex: 12, knee: 42, armRaise: 110, armPlane: 85 },
       place: { fingertips: { on: floor, x: 27, z: 47 }, pelvis: { z: 22 } },
     },
@@ -34,10 +34,10 @@ export const motion: Motion = {
       seconds: 1.1,
       pose: { lowerFlex: 4, upperFlex: 2, kneeR: 25, ankleR: 22 },
       place: {
-        ballR: { on: floor, x: -9, z: -72, points: 'forward' },
+        ballR: { on: floor, x: -9, z: -78, points: 'forward' },
         chest: { x: 1 },
-        kneeL: { x: 7, z: 42 },
-        pelvis: { x: 0, y: 58 },
+        kneeL: { x: 12, z: 40 },
+        pelvis: { x: 0, y: 54 },
       },
     },
     {
@@ -45,13 +45,13 @@ export const motion: Motion = {
       through: true,
       seconds: 1.1,
       pose: { lowerFlex: 8, upperFlex: 2 },
-      place: { kneeR: { on: floor, x: -9 }, chest: { x: 1 }, kneeL: { x: 7, z: 43 }, pelvis: { x: 0, y: 39 } },
+      place: { kneeR: { on: floor, x: -9 }, chest: { x: 1 }, kneeL: { x: 13, z: 43 }, pelvis: { x: 0, y: 35 } },
     },
     {
       name: 'looking ahead',
       seconds: 0.95,
-      pose: { lowerFlex: 4, upperFlex: -8, neckFlex: -32 },
-      place: { chest: { x: 1 }, kneeL: { x: 7, z: 44 }, pelvis: { x: 0 } },
+      pose: { lowerFlex: 0, upperFlex: -16, neckFlex: -26, shrug: -8 },
+      place: { chest: { x: 1 }, kneeL: { x: 13, z: 45 }, pelvis: { x: 0, y: 31 } },
     },
   ],
 };

@@ -12,6 +12,11 @@ export const motion: Motion = {
       place: { hand: { rides: 'chest', x: 13, y: -17, z: 32, faces: 'in' } },
       hands: 'prayer',
     },
-    { name: 'palms together', seconds: 1.3, pose: { lean: 0, shrug: -3 }, place: palmsPressed },
+    {
+      name: 'palms together',
+      seconds: 1.3,
+      pose: { lean: 0, lowerFlex: 0, upperFlex: 0, shrug: -3, wrist: -74 },
+      place: palmsPressed,
+    },
   ],
 };

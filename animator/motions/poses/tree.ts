@@ -13,6 +13,8 @@ const hipsLevel = {
 };
 
 export const motion: Motion = {
+  // The knee must flex past the ordinary range for the toes to clear the standing knee.
+  range: 'advanced',
   lit: { adductors: 'R', abs: 'both' },
   view: { around: 14, above: 6 },
   keys: [
@@ -42,11 +44,11 @@ export const motion: Motion = {
       seconds: 1.1,
       pose: hipsLevel,
       place: {
-        footR: { on: skinOf('thighL', 'in', -2.5), points: [0.2, -1, 0.2] },
+        footR: { on: skinOf('thighL', 'in', -6), points: [0.2, -1, 0.2] },
         hand: { rides: 'chest', x: 20, y: -13, z: 30, faces: 'in' },
       },
       hands: 'prayer',
     },
-    { name: 'palms together', seconds: 1.3, pose: hipsLevel, place: palmsPressed },
+    { name: 'palms together', seconds: 1.3, pose: { ...hipsLevel, wrist: -74 }, place: palmsPressed },
   ],
 };

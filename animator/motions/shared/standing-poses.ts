@@ -15,8 +15,8 @@ export const armToCeiling = { armRaiseL: 94, armPlaneL: -12, armTurnL: 40, elbow
 
 /** Palms together at the breastbone with the elbows wide. Wants `hands: 'prayer'`. */
 export const palmsPressed: Places = {
-  hand: { rides: 'chest', x: 0, y: -5, z: 20, faces: 'in', points: [0, 1, 0.45] },
-  elbow: { rides: 'chest', x: 26 },
+  hand: { rides: 'chest', x: 0, y: -5, z: 17, faces: 'in', points: [0, 1, 0.2] },
+  elbow: { rides: 'chest', x: 27.5 },
 };
 
 /** The right heel peels up as the hips move to `x`, over the left foot. */
