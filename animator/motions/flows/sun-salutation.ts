@@ -1,19 +1,20 @@
-import { floor, mirrored, standing, type Key, type Motion, type Places } from '../../motion';
+import { floor, mat, mirrored, standing, type Key, type Motion, type Places } from '../../motion';
 import { breathing } from '../shared/breath';
 import { straightBody } from '../shared/face-down';
 import { downToTheMatAndUp } from '../shared/salutation-floor';
 import {
-  CROWDED_CM,
   equestrian,
   fold,
   FOOT_X,
   footAtFront,
   footHovering,
+  frontFootLanding,
   handsPassingFace,
   highLunge,
   hinging,
   kneeUnderChest,
   legSwinging,
+  lungeOnPalms,
   onFingertips,
   PALMS_Z,
   palmsFlat,
@@ -26,7 +27,7 @@ const at = (seconds: number, key: Key, place?: Places): Key => ({ ...key, second
 
 const rightLegLeading: Key[] = [
   ...breathing(0, 1, at(1.5, handsPassingFace), at(2, raisedArms)),
-  ...breathing(1, 0, at(2.2, hinging), at(2.2, fold, { hand: { on: floor, x: 25, z: PALMS_Z, points: 'forward' } })),
+  ...breathing(1, 0, at(2.2, hinging), at(2.2, fold, { hand: { on: floor, x: 26, z: PALMS_Z, points: 'forward' } })),
   ...breathing(
     0,
     0.7,
@@ -46,11 +47,11 @@ const rightLegLeading: Key[] = [
     at(1.4, highLunge, { ballR: toesBack(-8) }),
     at(1.4, equestrian),
   ),
-  ...breathing(0.7, 1, at(1, highLunge), at(0.7, footHovering), at(0.7, kneeUnderChest), {
+  ...breathing(0.7, 1, at(1, lungeOnPalms), at(0.7, footHovering), at(0.7, kneeUnderChest), {
     name: 'plank-pose',
     seconds: 1.1,
     pose: { ...straightBody, neckFlex: 0, elbow: 4, shoulderForward: 4, ankle: 26 },
-    place: { ballL: toesBack(8), pelvis: { x: 0 } },
+    place: { ballL: toesBack(8), pelvis: { x: 0 }, chest: { x: 0 } },
   }),
   ...downToTheMatAndUp,
   // The leg that stepped back first also steps forward first.
@@ -60,7 +61,7 @@ const rightLegLeading: Key[] = [
       1,
       at(1.6, kneeUnderChest),
       at(0.8, footHovering),
-      at(0.8, highLunge, { footL: footAtFront(FOOT_X - CROWDED_CM) }),
+      at(0.8, lungeOnPalms, frontFootLanding),
       at(1.3, equestrian),
     ),
     ...breathing(
@@ -83,8 +84,21 @@ const rightLegLeading: Key[] = [
 ];
 
 export const motion: Motion = {
+  props: [mat({ at: [0, -42], length: 210 })],
   view: { around: 72, above: 8 },
-  always: { pose: { turn: 0, tilt: 0, roll: 0, lowerSide: 0, upperSide: 0, lowerTwist: 0, upperTwist: 0, hipTurn: 0 } },
+  always: {
+    pose: {
+      turn: 0,
+      tilt: 0,
+      roll: 0,
+      lowerSide: 0,
+      upperSide: 0,
+      lowerTwist: 0,
+      upperTwist: 0,
+      neckSide: 0,
+      hipTurn: 0,
+    },
+  },
   keys: [
     { ...prayer, name: 'standing', base: standing({ x: FOOT_X, toesOut: 0 }) },
     { name: 'settling', seconds: 1, breath: { chest: 0.4 } },

@@ -1,8 +1,10 @@
 // The part of the sun salutation from plank to downward dog, which is the same whichever leg leads.
 import { floor, type Key } from '../../motion';
 import { breathing } from './breath';
-import { chestAndChinDown, cobraLift, dogShape } from './face-down';
+import { chestAndChinDown, cobraLift, dogShape, legsFlat } from './face-down';
 import { toesBack } from './salutation-steps';
+
+const cobraLegs = legsFlat(-29);
 
 export const downToTheMatAndUp: Key[] = [
   ...breathing(
@@ -24,11 +26,11 @@ export const downToTheMatAndUp: Key[] = [
       name: 'gliding forward',
       through: true,
       seconds: 1.4,
-      pose: { lean: 106, lowerFlex: -24, upperFlex: -14, neckFlex: -24, ankle: -35, toes: 10 },
+      pose: { lean: 106, lowerFlex: -24, upperFlex: -14, neckFlex: -24, ankle: -32, toes: 65 },
       place: {
         chest: 'free',
         chin: 'free',
-        ankle: { x: 8, y: 19 },
+        ankle: { x: 8, y: 13 },
         pelvis: { x: 0, y: 17 },
         head: { x: 0 },
         elbow: { x: 25 },
@@ -37,19 +39,19 @@ export const downToTheMatAndUp: Key[] = [
     {
       name: 'cobra',
       seconds: 2,
-      pose: { ...cobraLift, knee: 2, ankle: -55, toes: 0 },
-      place: { knee: 'free', pelvis: { on: floor, x: 0, z: -30 }, instep: { on: floor, x: 8 }, elbow: { x: 24 } },
+      pose: { ...cobraLift, ...cobraLegs.pose },
+      place: { ...cobraLegs.place, knee: 'free', instep: { on: floor, x: 8 }, elbow: { x: 24 } },
     },
   ),
   ...breathing(
     1,
     0,
     {
-      name: 'feet lifting',
+      name: 'toes tucking',
       through: true,
       seconds: 0.9,
-      pose: { lowerFlex: -20, upperFlex: -12, neckFlex: -12, ankle: -15, toes: 40, shoulderForward: 0 },
-      place: { pelvis: { y: 23 }, knee: { on: floor, x: 8, z: -71 }, ankle: { x: 8, y: 21 } },
+      pose: { lowerFlex: -20, upperFlex: -12, neckFlex: -12, ankle: -32, toes: 70, shoulderForward: 0 },
+      place: { pelvis: { y: 23 }, knee: { on: floor, x: 8, z: -71 }, ankle: { x: 8, y: 13 } },
     },
     {
       name: 'toes tucked',
@@ -62,7 +64,7 @@ export const downToTheMatAndUp: Key[] = [
       name: 'hips rising',
       through: true,
       seconds: 1.3,
-      pose: { ...dogShape, armRaise: 122, shrug: 6, knee: 42 },
+      pose: { ...dogShape, armRaise: 122, shrug: 6, knee: 42, ankle: 30 },
       place: { knee: 'free' },
     },
     { name: 'downward-dog', seconds: 1.4, pose: { ...dogShape, knee: 4, ankle: 32 } },

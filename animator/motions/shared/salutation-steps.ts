@@ -3,9 +3,7 @@
 import { floor, type Goal, type Key, type Places } from '../../motion';
 import { armsOverhead, palmsPressed } from './standing-poses';
 
-export const FOOT_X = 10;
-/** The ribs push a leg that steps between the hands this far outward. */
-export const CROWDED_CM = 3;
+export const FOOT_X = 6;
 export const PALMS_Z = 9;
 const TOES_BACK_Z = -118;
 
@@ -18,7 +16,7 @@ const upright = { lean: 0, lowerFlex: 0, upperFlex: 0, neckFlex: 0, knee: 2, sho
 
 export const prayer: Key = {
   name: 'prayer',
-  pose: { ...upright, wrist: -58, shrug: -3 },
+  pose: { ...upright, wrist: -74, shrug: -3 },
   place: { ...palmsPressed, pelvis: { x: 0, z: 3 } },
   hands: 'prayer',
 };
@@ -90,9 +88,24 @@ export const highLunge: Key = {
   place: { ...onFingertips, kneeR: 'free', pelvis: { x: 0, y: 53 } },
 };
 
+/** The palms bear weight before the front foot lifts, and until it has landed. */
+export const lungeOnPalms: Key = {
+  name: 'palms planted',
+  through: true,
+  pose: { ...highLunge.pose, lowerFlex: 24, upperFlex: 12, neckFlex: -24, kneeR: 14, elbow: 3, shoulderForward: 22 },
+  place: { ...palmsFlat, kneeR: 'free', pelvis: { x: 0, y: 53 }, chest: { x: 0 } },
+};
+
+/** Aimed wide and forward: the arm presses the calf inward, so the ankle settles at x = `FOOT_X`, z = 0. */
+export const frontFootLanding: Places = {
+  footL: { ...footAtFront(FOOT_X + 5), z: 2 },
+  kneeL: { x: FOOT_X + 5, z: 2 },
+};
+
 export const equestrian: Key = {
   name: 'equestrian',
-  pose: { lowerFlex: 8, upperFlex: -10, ankleR: 24, neckFlex: -34, elbow: 5, shoulderForward: 10, shrug: -5 },
+  hands: 'flat',
+  pose: { lowerFlex: 8, upperFlex: -15, ankleR: 24, neckFlex: -32, elbow: 5, shoulderForward: 10, shrug: -5 },
   place: { ...onFingertips, kneeR: { on: floor, x: -8 }, kneeL: { x: 12 }, pelvis: { x: 0, y: 32 }, chest: { x: 0 } },
 };
 
@@ -120,23 +133,22 @@ export const kneeUnderChest: Key = {
 
 export const footHovering: Key = {
   name: 'foot hovering',
-  hands: 'flat',
   through: true,
   pose: {
-    lowerFlex: 24,
-    upperFlex: 12,
-    neckFlex: -16,
+    lowerFlex: 30,
+    upperFlex: 16,
+    neckFlex: -26,
     kneeR: 6,
     ankleR: -4,
-    ankleL: 22,
+    ankleL: 26,
     ankleSideL: 0,
     toesL: 5,
     elbow: 4,
-    shoulderForward: 16,
+    shoulderForward: 24,
   },
   place: {
-    ...onFingertips,
-    footL: { x: 11, y: 23, z: -27 },
+    ...palmsFlat,
+    footL: { x: 11, y: 18, z: -34 },
     kneeL: { x: 13 },
     pelvis: { x: 0, y: 66 },
     chest: { x: 0 },
