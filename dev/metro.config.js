@@ -1,1 +1,1 @@
-module.exports = require('../metro.shared').metroConfigFor(__dirname);
+module.exports = require('../metro.shared').createMetroConfig(__dirname);

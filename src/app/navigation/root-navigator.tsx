@@ -27,8 +27,8 @@ export function RootNavigator() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
-        <Stack.Screen name="Done" component={DoneScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
+        <Stack.Screen name="Done" getComponent={() => DoneScreen} options={{ animation: 'fade' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

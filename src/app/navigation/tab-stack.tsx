@@ -20,15 +20,15 @@ export function TabStack({ home }: { home: ComponentType<ScreenProps<'Home'>> })
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={home} />
-      <Stack.Screen name="ExerciseList" component={ExerciseListScreen} />
-      <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
-      <Stack.Screen name="StretchDetail" component={StretchDetailScreen} />
-      <Stack.Screen name="PoseDetail" component={PoseDetailScreen} />
-      <Stack.Screen name="RoutinePreview" component={RoutinePreviewScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="HealthNotice" component={HealthNoticeScreen} />
-      <Stack.Screen name="AboutData" component={AboutDataScreen} />
-      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="ExerciseList" getComponent={() => ExerciseListScreen} />
+      <Stack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
+      <Stack.Screen name="StretchDetail" getComponent={() => StretchDetailScreen} />
+      <Stack.Screen name="PoseDetail" getComponent={() => PoseDetailScreen} />
+      <Stack.Screen name="RoutinePreview" getComponent={() => RoutinePreviewScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="HealthNotice" getComponent={() => HealthNoticeScreen} />
+      <Stack.Screen name="AboutData" getComponent={() => AboutDataScreen} />
+      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
     </Stack.Navigator>
   );
 }
