@@ -6,6 +6,9 @@ import { GUTTER } from '@/lib/theme';
 
 import { useColumns } from './use-columns';
 
+/** `drawDistance` for a filtered list: each filter change re-renders every mounted row, so few are kept off screen. */
+export const FILTERED_DRAW_DISTANCE = 80;
+
 interface ColumnListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   ref?: Ref<FlashListRef<Item>>;
   renderItem: (item: Item) => ReactElement;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { ColumnList } from '@/components/ui/column-list';
+import { ColumnList, FILTERED_DRAW_DISTANCE } from '@/components/ui/column-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
@@ -71,6 +71,7 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
         key={view}
         data={items}
         renderItem={(item) => <WorkingRow item={item} />}
+        drawDistance={FILTERED_DRAW_DISTANCE}
         ListHeaderComponent={
           <View className="gap-2 px-2 pt-1">
             <PartPicker muscleId={muscleId} onChange={onMuscleChange} />

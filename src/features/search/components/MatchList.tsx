@@ -2,16 +2,13 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
-import { ColumnList } from '@/components/ui/column-list';
+import { ColumnList, FILTERED_DRAW_DISTANCE } from '@/components/ui/column-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Heading } from '@/components/ui/text';
 
 import type { Match } from '../search';
 import { MatchRow } from './MatchRow';
 import { Suggestions } from './Suggestions';
-
-/** A keystroke redraws every row, so few are kept beyond the edge of the screen. */
-const DRAW_DISTANCE = 80;
 
 interface MatchListProps {
   matches: readonly Match[];
@@ -30,7 +27,7 @@ export const MatchList = memo(function MatchList({ matches, searched, onSuggesti
       ref={list}
       data={matches}
       renderItem={(match) => <MatchRow match={match} />}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={FILTERED_DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       // In a browser, any scroll would take the focus out of the field.
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
