@@ -1,8 +1,8 @@
-import { floor, lyingOnFront, type Motion, type Places } from '../../motion';
+import { floor, lyingOnFront, skinOf, type Motion, type Places } from '../../motion';
 import { longMat } from '../shared/face-down';
 
 /** The palm is offset behind the ankle's axis so that the fingers close on the front of the shin. */
-const anklesHeld: Places = { hand: { rides: 'ankle', x: 3.4, y: 4, z: -2.5, faces: 'in' } };
+const anklesHeld: Places = { hand: { on: skinOf('ankle', [1, 0, -0.5], -4) } };
 
 export const motion: Motion = {
   range: 'advanced',
@@ -43,7 +43,7 @@ export const motion: Motion = {
       name: 'bow',
       seconds: 2.4,
       pose: { lean: 92, lowerFlex: -46, upperFlex: -30, neckFlex: -18, hipFlex: -40, elbow: 4, shoulderForward: -24 },
-      place: { ...anklesHeld, pelvis: { on: floor }, waist: 'free' },
+      place: { pelvis: { on: floor }, waist: 'free' },
     },
   ],
 };

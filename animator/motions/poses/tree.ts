@@ -13,8 +13,6 @@ const hipsLevel = {
 };
 
 export const motion: Motion = {
-  // The knee must flex past the ordinary range for the toes to clear the standing knee.
-  range: 'advanced',
   lit: { adductors: 'R', abs: 'both' },
   view: { around: 14, above: 6 },
   keys: [
