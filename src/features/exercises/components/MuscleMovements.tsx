@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { ColumnList, FILTERED_DRAW_DISTANCE } from '@/components/ui/column-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { LiveRegion } from '@/components/ui/live-region';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { Equipment } from '@/data/schema';
@@ -56,6 +57,7 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
     }
   }
   const items = listItems();
+  const itemCountLabel = counted(items.length, ONE_OF[view], view);
   const clearFilter = () => setEquipment([]);
 
   return (
@@ -77,9 +79,9 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
             <PartPicker muscleId={muscleId} onChange={onMuscleChange} />
             {view === 'exercises' && <EquipmentFilter chosen={equipment} onChange={setEquipment} />}
             <View className="-mt-1.5 min-h-11 flex-row items-center justify-between">
-              <Text variant="fact" aria-live="polite">
-                {counted(items.length, ONE_OF[view], view)}
-              </Text>
+              <LiveRegion message={itemCountLabel}>
+                <Text variant="fact">{itemCountLabel}</Text>
+              </LiveRegion>
               {view === 'exercises' && equipment.length > 0 && items.length > 0 && (
                 <Pressable
                   role="button"
