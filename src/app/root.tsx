@@ -1,7 +1,7 @@
 import '../global.css';
+import '@/lib/default-locale';
 
 import { StatusBar } from 'expo-status-bar';
-import { Settings } from 'luxon';
 import { useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,9 +19,6 @@ import { FailureScreen } from './screens/failure';
 import { FirstLaunchScreen } from './screens/first-launch';
 import { useLaunch } from './use-launch';
 import { useStorageCare } from './use-storage-care';
-
-// Without a default locale, luxon resolves the system's through Intl, which is slow to initialise.
-Settings.defaultLocale = 'en-GB';
 
 export function Root({ services }: { services: Services }) {
   const ready = useLaunch();

@@ -1,12 +1,15 @@
+import '@/lib/default-locale';
+
 import { Settings } from 'luxon';
 
 import { formatClock } from './duration';
 
 afterEach(() => {
-  Settings.defaultLocale = null;
+  jest.restoreAllMocks();
+  Settings.resetCaches();
 });
 
 test.each(['en-GB', 'ar-EG', 'fa-IR', 'bn-BD'])('formatClock uses Latin digits in device locale %s', (locale) => {
-  Settings.defaultLocale = locale;
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
   expect(formatClock(425)).toBe('7:05');
 });
