@@ -52,7 +52,7 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            { target: ['src', 'index.ts'], from: ['dev', 'test', 'animator', 'scripts'] },
+            { target: ['src', 'index.ts'], from: ['dev', 'test', 'bench', 'animator', 'scripts'] },
             ...oneWay('src', LAYERS),
             ...oneWay(
               'src/features',
