@@ -21,5 +21,6 @@ export const motion: Motion = {
     { name: 'chest to the bar', seconds: 0.7, pose: { ...bladesTogether, lean: -52, elbow: 126 } },
   ],
   view: { around: 162, above: 0 },
-  formView: { around: 46, above: 14 },
+  // From a front oblique angle, the near upright occludes the head.
+  formView: { around: 108, above: 8 },
 };

@@ -30,4 +30,7 @@ export const motion: Motion = {
       place: { hand: { z: 8.5 }, knee: { z: 0 } },
     },
   ],
+  view: { around: 120, above: 8 },
+  // From a front oblique angle, the far adductor's highlight renders as an isolated patch at the groin.
+  formView: { around: -88, above: 14 },
 };
