@@ -2,7 +2,7 @@ import { floor, sittingOnFloor, skinOf, type Goal, type Motion } from '../../mot
 
 const lookingDown = { lean: 0, lowerFlex: 12, upperFlex: 8, neckFlex: 20 };
 const rightUp = { hipOutR: 29, hipTurnR: 109, kneeR: 150, ankleR: -50, ankleSideR: -24, shinTurnR: 5 };
-const bothUp = { ...rightUp, hipOutL: 26, hipTurnL: 104, kneeL: 144, ankleL: -46, ankleSideL: -20, shinTurnL: 18 };
+const bothUp = { ...rightUp, hipOutL: 26, hipTurnL: 104, kneeL: 144, ankleL: -32, ankleSideL: 14, shinTurnL: 20 };
 const down: Goal = { on: floor, slides: true };
 const onShin: Goal = { on: skinOf('shin', 'in', 4) };
 const onKnee: Goal = { on: skinOf('knee', 'in', -2) };
@@ -40,7 +40,7 @@ export const motion: Motion = {
       pose: { ...rightUp, hipOutL: 32, hipTurnL: 109, kneeL: 118, ankleL: -50 },
       place: { instepL: 'free', handR: { x: -40, y: 18, z: 26 } },
     },
-    { name: 'both feet up', seconds: 1, pose: { ...bothUp, hipTurnL: 109, kneeL: 141, ankleL: -50, shinTurnL: 6 } },
+    { name: 'both feet up', seconds: 1, pose: { ...bothUp, hipTurnL: 109, kneeL: 141, shinTurnL: 6 } },
     {
       name: 'lotus',
       seconds: 1.4,
