@@ -21,9 +21,22 @@ export const motion: Motion = {
       pose: { lean: 4, lowerFlex: 8, lowerTwist: 6, upperTwist: 12 },
       place: { handL: { x: 26, y: 28, z: 46 }, handR: { x: -3, y: 30, z: 46 } },
     },
+    // Without this key, the interpolated hand paths intersect above the shin.
+    {
+      name: 'hands beside the shin',
+      through: true,
+      seconds: 1.2,
+      pose: { lean: 23, lowerFlex: 15, upperFlex: 5, neckFlex: 7, lowerSide: 7, pronate: 90 },
+      place: {
+        handL: { x: 27, y: 21, z: 70 },
+        handR: { x: -6, y: 21, z: 70 },
+        elbowL: { x: 31 },
+        elbowR: { x: -16 },
+      },
+    },
     {
       name: 'folded',
-      seconds: 2.4,
+      seconds: 1.4,
       pose: { lean: 38, lowerFlex: 20, upperFlex: 8, neckFlex: 12, lowerTwist: 6, upperTwist: 6, lowerSide: 12 },
       place: {
         handL: { on: skinOf('shinL', 'left', 16) },
