@@ -46,7 +46,7 @@ function landmine(name: string, options: Placement, { pivot, heading, hand, grip
     ...grips,
   ];
   const fixed = [
-    box([34, 1.6, 34], atY(pivot, 0.8), 'iron'),
+    framed(box([34, 1.6, 34], atY(pivot, 0.8), 'iron')),
     ...[-4.4, 4.4].map((x) => box([1.2, 12, 10], along(pivot, ACROSS, x), 'frame')),
     disc(pivot, ACROSS, 1.2, 13, 'steel'),
   ];

@@ -35,5 +35,5 @@ export const motion: Motion = {
     },
   ],
   view: { around: 128, above: 26 },
-  formView: { around: 62, above: 10 },
+  formView: { around: -114, above: 10 },
 };

@@ -31,5 +31,5 @@ export const motion: Motion = {
     },
   ],
   view: { around: 138, above: 14 },
-  formView: { around: 65, above: 8 },
+  formView: { around: -140, above: 8 },
 };

@@ -27,5 +27,5 @@ export const motion: Motion = {
     },
   ],
   view: { around: 20, above: 6 },
-  formView: { around: -45, above: 6 },
+  formView: { around: -112, above: 4 },
 };

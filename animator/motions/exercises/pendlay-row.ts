@@ -41,5 +41,5 @@ export const motion: Motion = {
     },
   ],
   view: { around: 55, above: 48 },
-  formView: { around: 52, above: 12 },
+  formView: { around: 114, above: 22 },
 };
