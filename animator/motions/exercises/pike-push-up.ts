@@ -1,6 +1,6 @@
 import { plank, type Motion, type Posture } from '../../motion';
 
-const { pose, place } = plank({ hands: 44, feet: -44, handX: 30 });
+const { pose, place } = plank({ hands: 41, feet: -44, handX: 32 });
 const piked: Posture = {
   pose: { ...pose, y: 92, lean: 135, hipFlex: 105, armRaise: 160, wrist: -65, toes: 40 },
   place,
@@ -19,7 +19,7 @@ export const motion: Motion = {
       name: 'head low',
       effort: 0.55,
       pose: { ankle: -27, neckFlex: -8 },
-      place: { head: { y: 16, z: 68 }, elbow: { x: 33 } },
+      place: { head: { y: 16, z: 72 }, elbow: { x: 34 } },
     },
   ],
   view: { around: 28, above: -2 },

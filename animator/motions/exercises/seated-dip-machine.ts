@@ -13,7 +13,7 @@ export const motion: Motion = {
     {
       name: 'elbows square',
       base: recliningOn(machine, { feet: [13, 44] }),
-      pose: { armRaise: 48, armPlane: -65, elbow: 92 },
+      pose: { armRaise: 62, armPlane: -68, elbow: 86 },
       place: { elbow: { x: 28 } },
     },
     { name: 'arms straight', pause: 0.25, pose: { elbow: 8, armTurn: 0 } },
