@@ -11,19 +11,39 @@ import { olympicBar } from '../weights/barbell';
 const HALF_WIDTH = 61;
 const HEIGHT = 222;
 const UPRIGHT = -16;
+const CARRIAGE_LENGTH = 18;
+const BUMPER_LENGTH = 5;
+const COLLAR_LENGTH = 9;
+
+interface SmithMachineOptions extends Placement {
+  plates?: PlateSize;
+  /** The height of the bar when it rests on the safety stops. */
+  minBarHeight?: number;
+}
+
+/** The left safety stop: a rubber bumper on a collar that latches to the upright. */
+function createSafetyStop(minBarHeight: number) {
+  const bumperY = minBarHeight - (CARRIAGE_LENGTH + BUMPER_LENGTH) / 2;
+  const collarY = bumperY - (BUMPER_LENGTH + COLLAR_LENGTH) / 2;
+  return [
+    disc([HALF_WIDTH, bumperY, 0], UP, 3.6, BUMPER_LENGTH, 'rubber'),
+    disc([HALF_WIDTH, collarY, 0], UP, 4.2, COLLAR_LENGTH, 'steel'),
+    box([3, 5, -UPRIGHT], [HALF_WIDTH, collarY, UPRIGHT / 2], 'steel'),
+  ];
+}
 
 /** A bar that runs straight up and down over the origin. */
-export function smithMachine(options: Placement & { plates?: PlateSize } = {}) {
+export function smithMachine(options: SmithMachineOptions = {}) {
   const x = HALF_WIDTH;
   const track = slide([0, 0, 0], UP);
   const bar = [
     ...olympicBar(track.rest, ACROSS, options.plates ?? 'medium'),
-    ...pair(disc([x, 0, 0], UP, 3.2, 18, 'iron'), box([1.2, 3, 11], [x - 4.5, 1, -5], 'iron')),
+    ...pair(disc([x, 0, 0], UP, 3.2, CARRIAGE_LENGTH, 'iron'), box([1.2, 3, 11], [x - 4.5, 1, -5], 'iron')),
   ];
   const fixed = [
     ...pair(
       rod([x, BASE, 0], [x, HEIGHT, 0], 1.5),
-      disc([x, 12, 0], UP, 3, 13, 'rubber'),
+      ...createSafetyStop(options.minBarHeight ?? 30),
       ...beams(
         [
           [x, BASE + 2, UPRIGHT],

@@ -22,7 +22,7 @@ export const motion: Motion = {
     },
     {
       name: 'bottom',
-      pose: { ...squareHips, lean: 22, neckFlex: -10, ankleR: -20 },
+      pose: { ...squareHips, lean: 22, neckFlex: -10, ankleR: -10, toesR: 10 },
       place: { pelvis: { x: 2, y: 51, z: -30 }, kneeL: { x: 10.5 }, kneeR: { x: -8 } },
     },
   ],

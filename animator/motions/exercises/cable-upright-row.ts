@@ -16,8 +16,8 @@ export const motion: Motion = {
     {
       name: 'elbows level',
       pause: 0.45,
-      pose: { armRaise: 86, armPlane: 8, armTurn: -40, elbow: 128, pronate: 105, wristSide: -22, shoulderForward: -6 },
-      place: { hand: { x: 24, z: 24 } },
+      pose: { armRaise: 86, armPlane: -2, armTurn: -44, elbow: 136, pronate: 105, wristSide: -22, shoulderForward: -6 },
+      place: { hand: { x: 25, y: 127, z: 17 } },
     },
   ],
   view: { around: 54, above: 18 },

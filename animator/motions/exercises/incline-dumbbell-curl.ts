@@ -7,8 +7,12 @@ const weights = dumbbells();
 export const motion: Motion = {
   props: [bench, weights],
   always: {
-    pose: { ...firmWrists, lowerFlex: 0, upperFlex: 0, neckFlex: 8, shoulderForward: -8, shrug: -2, pronate: 4 },
-    place: { hand: { grip: weights.handle }, arm: { points: [0.24, -1, -0.02], faces: [0.22, 0.03, 1] } },
+    pose: { ...firmWrists, lowerFlex: 0, upperFlex: -2, chinTuck: 6, shoulderForward: -8, shrug: -2, pronate: 4 },
+    place: {
+      head: { on: bench.back },
+      hand: { grip: weights.handle },
+      arm: { points: [0.24, -1, -0.02], faces: [0.22, 0.03, 1] },
+    },
   },
   keys: [
     {

@@ -17,9 +17,9 @@ export const motion: Motion = {
       place: { hand: { x: 36, z: 6 } },
     },
     {
-      name: 'bar at the collarbones',
-      pose: { ...bladesDown, upperFlex: -8, neckFlex: 6, armRaise: 30, armPlane: 15 },
-      place: { hand: { y: 111, z: 3 } },
+      name: 'bar at the upper chest',
+      pose: { ...bladesDown, upperFlex: -8, neckFlex: 6, armRaise: 24, armPlane: 4, elbow: 133 },
+      place: { hand: { y: 105, z: 2 } },
     },
   ],
   view: { around: 165, above: 10, focus: upperBody },

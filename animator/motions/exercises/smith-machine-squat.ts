@@ -1,7 +1,7 @@
 import { smithMachine, standing, type Motion } from '../../motion';
 import { barOnBack } from '../shared/leg-work';
 
-const machine = smithMachine();
+const machine = smithMachine({ minBarHeight: 100 });
 
 export const motion: Motion = {
   props: [machine],

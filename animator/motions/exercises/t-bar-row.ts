@@ -2,25 +2,25 @@ import { standing, tBar, type Motion } from '../../motion';
 import { flatBack } from '../shared/leg-work';
 import { bladesSpread, bladesTogether, straightWrists } from '../shared/pulls';
 
-const bar = tBar();
+const bar = tBar({ at: [0, 3] });
 
 export const motion: Motion = {
   props: [bar],
   always: {
-    pose: { ...flatBack, ...straightWrists, lean: 49, knee: 42, neckFlex: -2 },
+    pose: { ...flatBack, ...straightWrists, lean: 52, knee: 34, neckFlex: -2 },
     place: { hand: { grip: bar.handle, thumb: 'forward', x: bar.start[0] }, pelvis: { z: -18 } },
   },
   keys: [
     {
       name: 'arms straight',
       base: standing({ x: 24, toesOut: 12 }),
-      pose: { ...bladesSpread, armRaise: 50, armPlane: 100 },
+      pose: { ...bladesSpread, armRaise: 53, armPlane: 100 },
     },
     {
       name: 'handle at the stomach',
       pause: 0.25,
-      pose: { ...bladesTogether, armRaise: 30, armPlane: -45 },
-      place: { hand: { y: 88 } },
+      pose: { ...bladesTogether, armRaise: 24, armPlane: -32 },
+      place: { hand: { y: 86 } },
     },
   ],
   view: { around: 112, above: 36 },
