@@ -20,7 +20,7 @@ const footByCalf: Places = {
 export const motion: Motion = {
   range: 'advanced',
   lit: { 'upper-back': 'both', 'rear-shoulder': 'both' },
-  view: { around: 34, above: 8 },
+  view: { around: 58, above: 8 },
   keys: [
     { name: 'knees bent', base: feetTogether(), pose: { lean: 16, knee: 42 } },
     {
@@ -63,10 +63,20 @@ export const motion: Motion = {
     {
       name: 'sitting low',
       seconds: 1.6,
-      pose: { ...hipsWrapped, lean: 32, lowerFlex: -8, upperFlex: -4, neckFlex: -14, kneeL: 73, shoulderForward: 31 },
+      pose: {
+        ...hipsWrapped,
+        lean: 38,
+        lowerFlex: -12,
+        lowerSide: -5,
+        upperFlex: -6,
+        neckFlex: -14,
+        kneeL: 85,
+        shoulderForward: 31,
+      },
       place: {
         ...footByCalf,
-        pelvis: { z: -10 },
+        kneeR: { from: 'kneeL', x: 8, y: 16 },
+        pelvis: { z: -12 },
         elbowL: { rides: 'chest', x: -5, y: 17 },
         elbowR: { rides: 'chest', x: 4, y: 9 },
         handL: { rides: 'chest', x: -4, faces: 'right', points: 'up' },

@@ -26,9 +26,9 @@ export const motion: Motion = {
       seconds: 1.5,
       pose: {
         ...{ ...leaningOut, lowerTwist: -8, upperTwist: -26, neckTwist: -30 },
-        ...{ armRaiseR: 176, armPlaneR: 30, armTurnR: 60, pronateR: 90 },
+        ...{ armRaiseR: 176, armPlaneR: 30, armTurnR: 60 },
       },
-      place: forearmOnThigh,
+      place: { ...forearmOnThigh, handR: { faces: [0.72, -0.7, 0] } },
     },
   ],
 };

@@ -44,8 +44,14 @@ export const motion: Motion = {
       place: { ballR: step(-8), ...onTheCrown },
     },
     {
+      name: 'left knee tucked',
+      seconds: 1.2,
+      pose: { lean: 160, hipFlexL: 128, hipOutL: 0, kneeL: 140, ankleL: -40, toesL: 0, kneeR: 5, ankleR: -26 },
+      place: { ballL: 'free', ...onTheCrown },
+    },
+    {
       name: 'tucked',
-      seconds: 1.8,
+      seconds: 1.3,
       pause: 0.3,
       pose: {
         lean: 170,

@@ -4,7 +4,7 @@ import { tableTop } from '../shared/face-down';
 const palmAt = (x: number, z: number): Goal => ({ on: floor, x, z, points: 'forward' });
 
 export const motion: Motion = {
-  view: { around: 76, above: 26 },
+  view: { around: 62, above: 40 },
   always: { pose: { turn: 0, tilt: 0, roll: 0 }, place: { pelvis: { x: 0, z: 0 }, head: { x: 0 } } },
   keys: [
     tableTop,

@@ -30,7 +30,7 @@ export const motion: Motion = {
     {
       name: 'pyramid',
       seconds: 1.5,
-      pose: { lean: 96, lowerFlex: 18, upperFlex: 12, neckFlex: 14, knee: 3 },
+      pose: { lean: 104, lowerFlex: 12, upperFlex: -3, neckFlex: 4, knee: 3 },
       place: {
         fingertipsL: { on: floor, x: 25, z: 54, points: [0, -0.7, 0.7], thumb: 'in' },
         fingertipsR: { on: floor, x: -13, z: 54, points: [0, -0.7, 0.7], thumb: 'in' },

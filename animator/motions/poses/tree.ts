@@ -6,7 +6,7 @@ const hipsLevel = {
   turn: -6,
   lean: 4,
   lowerFlex: -4,
-  lowerSide: 2,
+  lowerSide: -2,
   upperTwist: 6,
   kneeL: 3,
   ankleSideR: -18,
@@ -42,7 +42,7 @@ export const motion: Motion = {
       seconds: 1.1,
       pose: hipsLevel,
       place: {
-        footR: { on: skinOf('thighL', 'in', -6), points: [0.2, -1, 0.2] },
+        footR: { on: skinOf('thighL', 'in', -3), points: [0.2, -1, 0.2] },
         hand: { rides: 'chest', x: 20, y: -13, z: 30, faces: 'in' },
       },
       hands: 'prayer',

@@ -8,7 +8,7 @@ export const motion: Motion = {
   keys: [
     {
       name: 'lying',
-      base: lyingOnBack({ kneesBent: true, feet: 33 }),
+      base: lyingOnBack({ kneesBent: true, feet: 29 }),
       place: { hand: { on: floor, x: 28, points: [0.1, 0, 1] } },
     },
     {
@@ -37,8 +37,8 @@ export const motion: Motion = {
     {
       name: 'wheel',
       seconds: 2.6,
-      pose: { lowerFlex: -46, upperFlex: -38, hipFlex: -30, knee: 48, elbow: 6, shrug: 18, neckFlex: -34 },
-      place: { upperBack: 'free', head: 'free', shoulder: { z: -58 } },
+      pose: { lowerFlex: -46, upperFlex: -44, hipFlex: -26, knee: 36, elbow: 6, shrug: 18, neckFlex: -34 },
+      place: { upperBack: 'free', head: 'free', shoulder: { z: -68 } },
     },
   ],
 };

@@ -1,7 +1,7 @@
 import { sittingOn, skinOf, type Motion } from '../../motion';
 import { seat, sittingTall, tallBack } from '../shared/chair-stretches';
 
-const crossed = { hipFlexL: 108, hipOutL: 28, hipTurnL: 72, kneeL: 102, ankleL: 8 };
+const crossed = { hipFlexL: 108, hipOutL: 28, hipTurnL: 72, kneeL: 102, ankleL: 24 };
 
 export const motion: Motion = {
   props: [seat],
@@ -21,7 +21,7 @@ export const motion: Motion = {
       through: true,
       seconds: 0.5,
       effort: 0.2,
-      pose: { ...tallBack, lean: -5, hipTurnL: 70 },
+      pose: { ...tallBack, lean: -5, hipTurnL: 70, ankleL: 18 },
       place: { ankleL: { x: -7, y: 68, z: 47 }, wristL: { x: 31, y: 86, z: 24 }, wristR: { x: -17, y: 82, z: 24 } },
     },
     {
@@ -39,7 +39,7 @@ export const motion: Motion = {
       name: 'tipped forward',
       seconds: 1.7,
       effort: 1,
-      pose: { ...tallBack, lean: 21, lowerFlex: 3, neckFlex: -4, ankleL: 8 },
+      pose: { ...tallBack, lean: 21, lowerFlex: 3, neckFlex: -4, ankleL: 24 },
     },
   ],
   view: { around: 78, above: 22 },

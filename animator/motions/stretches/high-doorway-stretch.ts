@@ -5,7 +5,7 @@ const frame = doorway({ width: 96 });
 
 export const motion: Motion = {
   props: [frame],
-  always: { pose: { turn: 0, tilt: 0, roll: 0, lowerFlex: 0, kneeR: 4 }, place: { elbow: { z: -2 } } },
+  always: { pose: { turn: 0, tilt: 0, roll: 0, lowerFlex: 0, kneeR: 4 }, place: { elbow: { z: 0 } } },
   keys: [
     {
       name: 'palms high on the frame',
@@ -18,14 +18,14 @@ export const motion: Motion = {
       name: 'one foot through',
       seconds: 1,
       pose: { lean: 2 },
-      place: { footL: { on: floor, x: 11, z: 16, points: 'forward' }, pelvis: { x: 0, z: -5 } },
+      place: { footL: { on: floor, x: 11, z: 22, points: 'forward' }, pelvis: { x: 0, z: -3 } },
     },
     {
       name: 'breastbone forward',
       seconds: 1.6,
-      pose: { lean: 9, upperFlex: -6, neckFlex: 0, shoulderForward: -10 },
-      place: { chest: { x: 0, z: 12 } },
+      pose: { lean: 12, upperFlex: -6, neckFlex: 0, shoulderForward: -10 },
+      place: { chest: { x: 0, z: 16 } },
     },
   ],
-  view: { around: -32, above: 4 },
+  view: { around: -48, above: 4 },
 };

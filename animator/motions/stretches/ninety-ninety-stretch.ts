@@ -67,7 +67,7 @@ export const motion: Motion = {
     {
       name: 'leaning over',
       seconds: 1.7,
-      pose: { ...facingFrontKnee, lean: 28, lowerFlex: 8, lowerSide: 4, upperFlex: 0, neckFlex: -4 },
+      pose: { ...facingFrontKnee, lean: 34, lowerFlex: 8, lowerSide: 4, upperFlex: 0, neckFlex: -4 },
       place: {
         ...rightAngles,
         handL: { on: floor, x: 52, z: -28, points: 'left' },
@@ -75,5 +75,5 @@ export const motion: Motion = {
       },
     },
   ],
-  view: { around: -46, above: 36 },
+  view: { around: -26, above: 28 },
 };
