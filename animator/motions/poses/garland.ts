@@ -1,9 +1,9 @@
 import { skinOf, standing, type Motion } from '../../motion';
 
 export const motion: Motion = {
-  view: { around: 46, above: 18 },
+  view: { around: 56, above: 14 },
   keys: [
-    { name: 'standing', base: standing({ x: 21, toesOut: 30 }) },
+    { name: 'standing', base: standing({ x: 19, toesOut: 32 }) },
     {
       name: 'half way down',
       through: true,
@@ -22,7 +22,7 @@ export const motion: Motion = {
     {
       name: 'chest lifted',
       seconds: 1.3,
-      pose: { lean: 20, lowerFlex: 12, upperFlex: -4, neckFlex: -22, knee: 150 },
+      pose: { lean: 14, lowerFlex: 14, upperFlex: -8, neckFlex: -20, knee: 156 },
       place: {
         knee: { x: 35 },
         elbow: { on: skinOf('knee', 'in', -4) },

@@ -24,8 +24,14 @@ export const sittingTall: Key = {
 
 export const headAndShoulders = ['head', 'chest2', 'clavicleL', 'clavicleR'] as const;
 
-/** The left palm against the side of the seat, with the fingers under it. Requires the `clasp` hand shape. */
-export const seatEdge = (z: number): Goal => ({ x: 23.2, y: 45, z, faces: 'in', points: 'down' });
+/** The left hand on the seat's edge, thumb on top and fingers curled over it. Requires the `clasp` hand shape. */
+export const seatEdge = (z: number): Goal => ({
+  x: 21.5,
+  y: seat.height + 3,
+  z,
+  faces: [-0.8, -0.6, 0],
+  points: [0.6, -0.8, 0],
+});
 
 export const handsBehindHead: Places = { hand: { on: skinOf('head', [0.75, 0.15, -1]) } };
 

@@ -26,11 +26,11 @@ export const motion: Motion = {
     {
       name: 'hands placed',
       seconds: 1,
-      pose: { ...turned(0.72), neckTwist: 25 },
+      pose: { ...turned(0.72), neckTwist: 25, wristL: -30 },
       place: { handR: { on: skinOf('thighL', [1, 0, 0.9], 10) }, handL: seatEdge(-8) },
       hands: { L: 'clasp', R: 'cup' },
     },
-    { name: 'looking behind', seconds: 1.6, pose: turned(1), place: { handL: seatEdge(-8) } },
+    { name: 'looking behind', seconds: 1.6, pose: { ...turned(1), wristL: -30 }, place: { handL: seatEdge(-8) } },
   ],
   view: { around: 66, above: 12 },
 };

@@ -1,11 +1,11 @@
 import { skinOf, type Motion } from '../../motion';
 import { seat, seatEdge, sittingTall, tallBack } from '../shared/chair-stretches';
 
-const turned = { neckTwist: -42, shrugL: -7 };
+const turned = { neckTwist: -42, shrugL: -7, wristL: -40 };
 
 export const motion: Motion = {
   props: [seat],
-  always: { pose: tallBack },
+  always: { pose: tallBack, place: { chest: { x: 0 } } },
   keys: [
     sittingTall,
     {
@@ -22,7 +22,7 @@ export const motion: Motion = {
       seconds: 0.8,
       effort: 0.1,
       pose: { ...turned, neckFlex: 8, armRaiseR: 125, armPlaneR: 55, armTurnR: 15, elbowR: 96, pronateR: 70 },
-      place: { handL: { ...seatEdge(2), x: 29, y: 46 } },
+      place: { handL: { ...seatEdge(-4), x: 26, y: 50 } },
       hands: { L: 'clasp' },
     },
     {
@@ -32,7 +32,7 @@ export const motion: Motion = {
       pose: turned,
       place: {
         head: { faces: [-0.7, -0.35, 0.7] },
-        handL: seatEdge(2),
+        handL: seatEdge(-4),
         handR: { on: skinOf('head', [0, 1, -0.6]), points: [0.7, -0.2, -0.7] },
       },
       hands: { L: 'clasp', R: 'cup' },
@@ -41,8 +41,8 @@ export const motion: Motion = {
       name: 'nose to the armpit',
       seconds: 1.6,
       effort: 1,
-      pose: { shrugL: -8 },
-      place: { head: { faces: [-0.52, -0.68, 0.52], points: [-0.48, 0.73, 0.48] }, handL: seatEdge(2) },
+      pose: { shrugL: -8, wristL: -40 },
+      place: { head: { faces: [-0.52, -0.68, 0.52], points: [-0.48, 0.73, 0.48] }, handL: seatEdge(-4) },
     },
   ],
   view: { around: 52, above: 16, focus: ['head', 'handL', 'handR', 'forearmR'] },
