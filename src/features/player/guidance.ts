@@ -11,6 +11,9 @@ export const BREATH_LABELS = { inhale: 'Inhale', exhale: 'Exhale' } as const;
 
 export const stepTitle = ({ item, side }: Step) => (side ? `${item.movement.name}, ${side} side` : item.movement.name);
 
+/** The current item's position in the routine, such as "3 of 8". */
+export const formatItemPosition = (run: Run) => `${currentStep(run).item.index + 1} of ${run.timeline.items.length}`;
+
 /** What to do now, in a word or two, when that is anything but holding the position. */
 export function instructionOf(run: Run): string | undefined {
   const { marker, isSecondSide } = currentStep(run);

@@ -25,7 +25,7 @@ export function CountdownRing({ store, size }: { store: SessionStore; size: numb
   }));
   const fraction = useRunMotion(store, fractionLeft);
   const arc = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get()) }));
-  const fontSize = size * (seconds < 100 ? 0.46 : 0.36);
+  const fontSize = size * (seconds < 100 ? 0.5 : 0.38);
 
   return (
     <View

@@ -47,7 +47,7 @@ export function PacePrompt({ store, name }: { store: SessionStore; name: string 
           variant="numeral"
           allowFontScaling={false}
           className="text-onLime"
-          style={{ fontSize: sizes.ring * 0.3, lineHeight: sizes.ring * 0.4 }}
+          style={{ fontSize: sizes.ring * 0.36, lineHeight: sizes.ring * 0.46 }}
         >
           {prompt.count}
         </Text>

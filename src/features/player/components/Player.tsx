@@ -18,6 +18,7 @@ import { PlayerControls } from './PlayerControls';
 import { PlayerQuestion } from './PlayerQuestion';
 import { PlayerVideo } from './PlayerVideo';
 import { RoutineProgress } from './RoutineProgress';
+import { RoutineStatus } from './RoutineStatus';
 import { StageLabels } from './StageLabels';
 import { StepCaption } from './StepCaption';
 
@@ -35,26 +36,35 @@ export function Player({ routine }: { routine: Routine }) {
   const gutter = isCompact ? 'px-4' : 'px-5';
 
   return (
-    <View role="main" aria-label={routine.title} className="flex-1 bg-ground" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="main"
+      aria-label={routine.title}
+      className="flex-1 bg-ground"
+      style={{ paddingBottom: Math.max(insets.bottom, isCompact ? 12 : 20) }}
+    >
       <View className="flex-1 overflow-hidden rounded-b-[28px] bg-stage" style={{ paddingTop: insets.top }}>
-        <View className="flex-row items-center gap-1 px-2 pt-2" {...behindDialog}>
-          <IconButton icon="close" label="Close" variant="ghost" iconSize={26} onPress={askToLeave} />
+        {/* The figure can reach any corner of a clip, so the header is laid out above the video. */}
+        <View className={classes('gap-2 pt-2', gutter)}>
           <RoutineProgress store={store} />
-          <IconButton
-            icon={muted ? 'volume-mute' : 'volume-high'}
-            label={muted ? 'Unmute' : 'Mute'}
-            variant="ghost"
-            onPress={toggleMuted}
-          />
-        </View>
-        <View className="flex-1 justify-end">
-          <PlayerVideo store={store} />
-          <View className={classes('absolute inset-x-0 top-2 flex-row items-start', gutter)}>
-            <View className="flex-1">
+          <View className="flex-row gap-1" style={{ height: ring }}>
+            <View className="flex-1 justify-between">
+              <View className="-ml-3 -mt-1.5 flex-row items-center" {...behindDialog}>
+                <IconButton icon="close" label="Close" variant="ghost" iconSize={26} onPress={askToLeave} />
+                <IconButton
+                  icon={muted ? 'volume-mute' : 'volume-high'}
+                  label={muted ? 'Unmute' : 'Mute'}
+                  variant="ghost"
+                  onPress={toggleMuted}
+                />
+                <RoutineStatus store={store} />
+              </View>
               <StageLabels store={store} />
             </View>
             <CountdownRing store={store} size={ring} />
           </View>
+        </View>
+        <View className="flex-1 justify-end">
+          <PlayerVideo store={store} />
         </View>
       </View>
       <View className={classes('w-full max-w-[760px] self-center', gutter)}>

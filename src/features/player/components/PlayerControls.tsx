@@ -47,12 +47,12 @@ export function PlayerControls({ store, routine }: { store: SessionStore; routin
   );
 
   return isCompact ? (
-    <View className={classes('flex-row items-center pb-3 pt-1', stepper ? 'justify-between' : 'justify-center')}>
+    <View className={classes('flex-row items-center pt-1', stepper ? 'justify-between' : 'justify-center')}>
       {stepper}
       {transport}
     </View>
   ) : (
-    <View className="gap-4 pb-4">
+    <View className="gap-3">
       <View className="flex-row items-center gap-3 border-t border-line pt-3">
         {stepper}
         <UpNext step={next} />

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 
@@ -7,7 +9,7 @@ import { useRun } from '../hooks/useRun';
 import { currentStep } from '../run';
 import type { SessionStore } from '../session-store';
 
-/** The side, and what to do now, in the corner of the video. */
+/** The side label and the current instruction, in one row above the video. */
 export function StageLabels({ store }: { store: SessionStore }) {
   const sizes = usePlayerSizes();
   const { side, instruction } = useRun(store, (run) => ({
@@ -15,29 +17,30 @@ export function StageLabels({ store }: { store: SessionStore }) {
     instruction: run.pause ? 'Paused' : instructionOf(run),
   }));
   const sideLabel = side ? SIDE_LABELS[side] : undefined;
-  const fontSize = Math.round(sizes.side.fontSize * 0.6);
 
   return (
-    <>
+    <View className="flex-row items-center">
       <LiveRegion message={sideLabel}>
         {sideLabel && (
-          <Text variant="display" maxFontSizeMultiplier={1.2} style={sizes.side}>
+          <Text variant="display" maxFontSizeMultiplier={1.1} className="pr-2" style={sizes.side}>
             {sideLabel}
           </Text>
         )}
       </LiveRegion>
-      <LiveRegion message={instruction}>
+      <LiveRegion message={instruction} className="flex-1">
         {instruction && (
           <Text
             variant="heading"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
+            numberOfLines={sideLabel ? 2 : 1}
+            adjustsFontSizeToFit
             className="text-lime"
-            style={{ fontSize, lineHeight: fontSize * 1.2, maxWidth: fontSize * 5.6 }}
+            style={sideLabel ? sizes.instructionSmall : sizes.instruction}
           >
             {instruction}
           </Text>
         )}
       </LiveRegion>
-    </>
+    </View>
   );
 }

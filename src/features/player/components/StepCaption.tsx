@@ -30,7 +30,7 @@ export function StepCaption({ store }: { store: SessionStore }) {
       <ScrollView
         tabIndex={Platform.select({ web: 0 })}
         alwaysBounceVertical={false}
-        contentContainerClassName={sizes.isCompact ? 'grow gap-1 pt-3' : 'grow gap-1.5 pt-5'}
+        contentContainerClassName={sizes.isCompact ? 'grow gap-1 pt-3' : 'grow gap-1 pt-4'}
       >
         {isBreathing ? (
           <PacePrompt store={store} name={name} />
