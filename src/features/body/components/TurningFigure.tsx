@@ -9,9 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { colours } from '@/lib/theme';
-
 import { BODY_ASPECT, BODY_VIEW_BOX, frames, outlineOf } from '../frames';
+import { HIGHLIGHT_FILLS } from '../highlight';
 import { frameAt, nearestLoaded } from '../turning';
 import { FrameStrip } from './FrameStrip';
 import { FULL_LIGHT } from './LitFrame';
@@ -24,7 +23,12 @@ function Highlight({ muscleId, shownFrame }: { muscleId: string; shownFrame: Der
   const outline = useAnimatedProps(() => ({ d: outlines[shownFrame.get()] }));
   return (
     <Svg viewBox={BODY_VIEW_BOX} style={StyleSheet.absoluteFill}>
-      <AnimatedPath animatedProps={outline} fill={colours.primaryMuscle} fillOpacity={FULL_LIGHT} fillRule="evenodd" />
+      <AnimatedPath
+        animatedProps={outline}
+        fill={HIGHLIGHT_FILLS.primary}
+        fillOpacity={FULL_LIGHT}
+        fillRule="evenodd"
+      />
     </Svg>
   );
 }
