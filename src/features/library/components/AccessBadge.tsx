@@ -6,6 +6,12 @@ const BADGES = {
   unlocked: { label: 'Open today', icon: 'lock-open', tone: 'lime' },
 } as const;
 
-export function AccessBadge({ access, className }: { access: ReturnType<typeof useRoutineAccess>; className: string }) {
+export function AccessBadge({
+  access,
+  className,
+}: {
+  access: ReturnType<typeof useRoutineAccess>;
+  className?: string;
+}) {
   return access === 'free' ? null : <Badge {...BADGES[access]} className={className} />;
 }

@@ -36,6 +36,8 @@ export function RoutineCard({ routine }: { routine: Routine }) {
             recyclingKey={routine.id}
             accessibilityLabel=""
             contentFit="contain"
+            // A close-up cover crops the figure at its bottom edge, which must meet the edge of the stage.
+            contentPosition="bottom"
             style={{ flex: 1, height: 172, backgroundColor: colours.stage }}
           />
           {glimpse.length > 0 && (
@@ -48,8 +50,11 @@ export function RoutineCard({ routine }: { routine: Routine }) {
             </View>
           )}
         </View>
-        <View className="gap-1 p-4 pr-[68px] pt-3.5">
-          <Text variant="heading">{routine.title}</Text>
+        <View className="px-4 pb-4 pt-2">
+          <View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-2.5 gap-y-1 py-2 pr-12">
+            <Text variant="heading">{routine.title}</Text>
+            <AccessBadge access={access} />
+          </View>
           <View className="flex-row flex-wrap items-center gap-x-3">
             <Text variant="numeral" className="text-[14px]">
               {total}
@@ -58,9 +63,8 @@ export function RoutineCard({ routine }: { routine: Routine }) {
             <Text variant="fact">{routine.level}</Text>
           </View>
         </View>
-        <AccessBadge access={access} className="absolute left-2.5 top-2.5 bg-ground" />
       </Pressable>
-      <FavouriteButton routine={routine} className="absolute right-3.5 top-[190px]" />
+      <FavouriteButton routine={routine} className="absolute right-2.5 top-[181px]" />
     </View>
   );
 }

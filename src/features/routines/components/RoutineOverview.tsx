@@ -34,6 +34,7 @@ export function RoutineOverview({ routine, timeline, contents }: RoutineOverview
         source={coverFor(routine.id)}
         accessibilityLabel=""
         contentFit="contain"
+        contentPosition="bottom"
         style={[COVER_STYLE, { height: height * 0.26 }]}
       />
       <Heading level={1} className="mt-1">
