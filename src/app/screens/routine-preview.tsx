@@ -15,6 +15,7 @@ export function RoutinePreviewScreen({ navigation, route }: ScreenProps<'Routine
   return (
     <Screen
       scroll
+      scrolledTitle={routine.title}
       onBack={navigation.goBack}
       actions={<FavouriteButton routine={routine} />}
       footer={

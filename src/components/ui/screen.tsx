@@ -1,17 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { classes } from '@/lib/classes';
 
 import { IconButton } from './icon-button';
-import { Heading } from './text';
+import { Heading, Text } from './text';
 
 const READING_WIDTH = 'w-full max-w-[680px] self-center';
 
 interface ScreenFrameProps {
   title?: string;
+  /** Shown in the header once scrolled, for a screen whose heading is among its children. */
+  scrolledTitle?: string;
   /** Shows a back button. */
   onBack?: () => void;
   /** Buttons at the end of the header. */
@@ -28,6 +30,7 @@ interface ScreenFrameProps {
 
 export function Screen({
   title,
+  scrolledTitle,
   onBack,
   actions,
   scroll = false,
@@ -38,6 +41,7 @@ export function Screen({
 }: ScreenFrameProps) {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <View
       role="main"
@@ -50,7 +54,13 @@ export function Screen({
       }}
     >
       {Boolean(title || onBack || actions) && (
-        <View className={classes(!wide && READING_WIDTH, 'min-h-16 flex-row items-center gap-3 px-4 py-2')}>
+        <View
+          className={classes(
+            !wide && READING_WIDTH,
+            'min-h-16 flex-row items-center gap-3 border-b px-4 py-2',
+            isScrolled ? 'border-line' : 'border-ground',
+          )}
+        >
           {onBack && <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />}
           <View className="flex-1">
             {title !== undefined && (
@@ -58,12 +68,22 @@ export function Screen({
                 {title}
               </Heading>
             )}
+            {isScrolled && scrolledTitle !== undefined && (
+              <Text aria-hidden variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                {scrolledTitle}
+              </Text>
+            )}
           </View>
           {actions}
         </View>
       )}
       {scroll ? (
-        <ScrollView tabIndex={Platform.select({ web: 0 })} contentContainerClassName="grow">
+        <ScrollView
+          tabIndex={Platform.select({ web: 0 })}
+          contentContainerClassName="grow"
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        >
           <View className={classes(!wide && READING_WIDTH, 'grow gap-6 px-4 pb-8', className)}>{children}</View>
         </ScrollView>
       ) : (
