@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -11,6 +12,9 @@ const SIDES = [
   { value: 'left', label: 'Left' },
   { value: 'right', label: 'Right' },
 ] as const;
+
+/** The narrowest window that fits the side switcher, Way out, Replay and Pause in one row. */
+const ALL_CONTROLS_MIN_WIDTH = 375;
 
 export type Side = (typeof SIDES)[number]['value'];
 
@@ -34,6 +38,9 @@ export function PositionVideo({ name, videoAsset, side, onSideChange }: Position
   const { entry, hold, exit } = clipsOf(videoAsset);
   const [take, setTake] = useState({ id: 0, leaving: false });
   const [paused, setPaused] = useState(false);
+  const { width } = useWindowDimensions();
+  // Where Replay does not fit, changing side or switching Way out off also replays the entry.
+  const showsReplay = !side || !exit || width >= ALL_CONTROLS_MIN_WIDTH;
 
   function play(leaving: boolean) {
     setTake({ id: take.id + 1, leaving });
@@ -64,7 +71,9 @@ export function PositionVideo({ name, videoAsset, side, onSideChange }: Position
       }
     >
       {exit && <VideoToggle text="Way out" on={take.leaving} onChange={play} />}
-      <IconButton icon="refresh" label="Replay" iconSize={20} className="bg-surface" onPress={() => play(false)} />
+      {showsReplay && (
+        <IconButton icon="refresh" label="Replay" iconSize={20} className="bg-surface" onPress={() => play(false)} />
+      )}
     </VideoPanel>
   );
 }
