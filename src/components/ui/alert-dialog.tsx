@@ -53,6 +53,7 @@ export function AlertDialog({
           className={classes(OVERLAY_CLASSES, 'items-center justify-center p-5')}
         >
           <Primitive.Content
+            aria-modal
             collapsable={false}
             onCloseAutoFocus={returnFocus}
             onOpenAutoFocus={() => primaryButton.current?.focus()}
