@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import * as StoreReview from 'expo-store-review';
+import { isAvailableAsync, requestReview, storeUrl } from 'expo-store-review';
 
 export interface ReviewService {
   /** Asks for the system's review sheet. False where there is none. */
@@ -10,12 +10,12 @@ export interface ReviewService {
 
 export const deviceReview: ReviewService = {
   async showSheet() {
-    const available = await StoreReview.isAvailableAsync();
-    if (available) await StoreReview.requestReview();
+    const available = await isAvailableAsync();
+    if (available) await requestReview();
     return available;
   },
   async openStorePage() {
-    const url = StoreReview.storeUrl();
+    const url = storeUrl();
     if (url) await openURL(url);
     return Boolean(url);
   },

@@ -1,4 +1,11 @@
-import * as Speech from 'expo-speech';
+import {
+  getAvailableVoicesAsync,
+  speak,
+  stop as stopSpeech,
+  type SpeechOptions,
+  type Voice,
+  type WebVoice,
+} from 'expo-speech';
 
 export interface SpeechService {
   /** Says the words in place of any that are still being said. It says nothing on a device with no English voice. */
@@ -7,8 +14,8 @@ export interface SpeechService {
 }
 
 /** A phone picks its own installed voice for a language. A browser may pick one on a server, so there one is named. */
-async function offlineVoice(): Promise<Speech.SpeechOptions | undefined> {
-  const voices: (Speech.Voice & Partial<Speech.WebVoice>)[] = await Speech.getAvailableVoicesAsync();
+async function offlineVoice(): Promise<SpeechOptions | undefined> {
+  const voices: (Voice & Partial<WebVoice>)[] = await getAvailableVoicesAsync();
   const voice = voices.find(({ language, localService }) => language.startsWith('en') && localService !== false);
   return voice && { language: 'en', voice: voice.localService ? voice.identifier : undefined };
 }
@@ -19,7 +26,7 @@ export function createSpeechService(): SpeechService {
 
   function stop() {
     latestTurn += 1;
-    return Speech.stop();
+    return stopSpeech();
   }
 
   return {
@@ -29,7 +36,7 @@ export function createSpeechService(): SpeechService {
       const turn = latestTurn;
       const [options] = await Promise.all([(voice ??= offlineVoice()), stopping]);
       // With a session of its own, iOS lowers the user's music for the words and then restores it.
-      if (options && turn === latestTurn) Speech.speak(words, { ...options, useApplicationAudioSession: false });
+      if (options && turn === latestTurn) speak(words, { ...options, useApplicationAudioSession: false });
     },
   };
 }
