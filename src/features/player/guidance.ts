@@ -35,7 +35,8 @@ export function tipOf(run: Run): string | undefined {
   const { movement } = currentStep(run).item;
   const stage = stageOf(run);
   if (stage === 'lead-in') return movement.steps[0];
-  if (stage === 'exit' && movement.stepsOut) {
+  if (stage === 'exit') {
+    if (!movement.stepsOut) return 'Follow the figure out of the position.';
     const progress = 1 - (run.endMs - run.elapsedMs) / exitMs(movement);
     return movement.stepsOut[Math.floor(progress * movement.stepsOut.length)];
   }

@@ -22,7 +22,11 @@ export function StageLabels({ store }: { store: SessionStore }) {
     <View className="flex-row items-center">
       <LiveRegion message={sideLabel}>
         {sideLabel && (
-          <Text variant="display" maxFontSizeMultiplier={1.1} className="pr-2" style={sizes.side}>
+          <Text
+            variant="display"
+            maxFontSizeMultiplier={1.1}
+            style={{ ...sizes.side, paddingRight: sizes.side.fontSize * 0.3 }}
+          >
             {sideLabel}
           </Text>
         )}
