@@ -15,6 +15,9 @@ export const colours = {
   onLime: '#0c1000',
   primaryMuscle: '#ff6459',
   secondaryMuscle: '#f5a973',
+  /** Composited over the grey figure, these match the videos. The two above are lighter, for text contrast. */
+  primaryHighlight: '#dc0f0f',
+  secondaryHighlight: '#f5822e',
   amber: '#fbbf24',
 } as const;
 

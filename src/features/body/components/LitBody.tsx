@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { interpolate, interpolateColor } from 'react-native-reanimated';
 
 import { content } from '@/db/content';
+import { colours } from '@/lib/theme';
 
 import { frames, SIDE_DEG } from '../frames';
-import { HIGHLIGHT_FILLS } from '../highlight';
 import { frameAt } from '../turning';
 import { FULL_LIGHT, LitFrame, type Light } from './LitFrame';
 
@@ -25,7 +25,7 @@ function lightByWeight(weights: Readonly<Record<string, number>>): Light[] {
     .sort(([, a], [, b]) => b - a)
     .map(([muscleId, weight]) => ({
       muscleId,
-      colour: interpolateColor(weight, [0.3, 1], [HIGHLIGHT_FILLS.secondary, HIGHLIGHT_FILLS.primary]),
+      colour: interpolateColor(weight, [0.3, 1], [colours.secondaryHighlight, colours.primaryHighlight]),
       opacity: FULL_LIGHT * interpolate(weight, [0, 0.3], [0.5, 1], 'clamp'),
     }));
 }
@@ -34,7 +34,7 @@ function lightByWeight(weights: Readonly<Record<string, number>>): Light[] {
 export function LitBody({ height, primaryIds = [], secondaryIds = [], weights }: LitBodyProps) {
   const lights = weights
     ? lightByWeight(weights)
-    : [...lightAll(primaryIds, HIGHLIGHT_FILLS.primary), ...lightAll(secondaryIds, HIGHLIGHT_FILLS.secondary)];
+    : [...lightAll(primaryIds, colours.primaryHighlight), ...lightAll(secondaryIds, colours.secondaryHighlight)];
   const names = lights.map(({ muscleId }) => content.muscles.get(muscleId).name).join(', ');
   return (
     <View accessible role="img" aria-label={`Muscles worked, most first: ${names}`} className="flex-row">

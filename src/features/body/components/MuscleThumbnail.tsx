@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { colours } from '@/lib/theme';
+
 import { bestFrameFor } from '../frames';
-import { HIGHLIGHT_FILLS } from '../highlight';
 import { closeUpOf } from '../mask';
 import { coveredMuscleIds } from '../muscles';
 import { FULL_LIGHT, LitFrame } from './LitFrame';
@@ -15,7 +16,7 @@ export const MuscleThumbnail = memo(function MuscleThumbnail({ muscleId, size }:
     <View className="overflow-hidden rounded-card bg-stage">
       <LitFrame
         frame={frame}
-        lights={[{ muscleId, colour: HIGHLIGHT_FILLS.primary, opacity: FULL_LIGHT }]}
+        lights={[{ muscleId, colour: colours.primaryHighlight, opacity: FULL_LIGHT }]}
         height={size}
         crop={{ x: closeUp.x, y: closeUp.y, width: closeUp.size, height: closeUp.size }}
       />

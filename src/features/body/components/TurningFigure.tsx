@@ -9,8 +9,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { colours } from '@/lib/theme';
+
 import { BODY_ASPECT, BODY_VIEW_BOX, frames, outlineOf } from '../frames';
-import { HIGHLIGHT_FILLS } from '../highlight';
 import { frameAt, nearestLoaded } from '../turning';
 import { FrameStrip } from './FrameStrip';
 import { FULL_LIGHT } from './LitFrame';
@@ -25,7 +26,7 @@ function Highlight({ muscleId, shownFrame }: { muscleId: string; shownFrame: Der
     <Svg viewBox={BODY_VIEW_BOX} style={StyleSheet.absoluteFill}>
       <AnimatedPath
         animatedProps={outline}
-        fill={HIGHLIGHT_FILLS.primary}
+        fill={colours.primaryHighlight}
         fillOpacity={FULL_LIGHT}
         fillRule="evenodd"
       />
