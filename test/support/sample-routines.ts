@@ -34,7 +34,13 @@ const MOVEMENTS = {
   rolls: { refType: 'stretch', name: 'Rolls', muscleIds: ['traps'] },
   fold: { refType: 'pose', name: 'Fold' },
   lunge: { refType: 'pose', name: 'Lunge', sided: true, sideNote: 'Your {side} leg is in front' },
-  headstand: { refType: 'pose', name: 'Headstand', safetyNote: 'Mind your neck.', stepsOut: ['Tuck.', 'Rest.'] },
+  headstand: {
+    refType: 'pose',
+    name: 'Headstand',
+    safetyNote: 'Mind your neck.',
+    steps: ['Kneel.', 'Walk in.', 'Straighten.'],
+    stepsOut: ['Tuck.', 'Rest.'],
+  },
   splits: { refType: 'pose', name: 'Splits', sided: true, safetyNote: 'Mind your hamstrings.' },
   belly: {
     refType: 'breathing',

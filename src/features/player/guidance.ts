@@ -40,6 +40,9 @@ export function tipOf(run: Run): string | undefined {
     const progress = 1 - (run.endMs - run.elapsedMs) / exitMs(movement);
     return movement.stepsOut[Math.floor(progress * movement.stepsOut.length)];
   }
-  const tips = movement.refType === 'stretch' ? movement.tips : [...movement.steps.slice(1), ...movement.tips];
+  // While a risky pose is held, an earlier entry step would read as an instruction to move.
+  const isHoldingRiskyPose = stage === 'work' && exitMs(movement) > 0;
+  const steps = isHoldingRiskyPose ? movement.steps.slice(-1) : movement.steps.slice(1);
+  const tips = movement.refType === 'stretch' ? movement.tips : [...steps, ...movement.tips];
   return tips[Math.floor(workElapsedMs(run) / TIP_MS) % tips.length];
 }
