@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { classes } from '@/lib/classes';
@@ -21,7 +22,7 @@ interface BadgeProps {
   className?: string;
 }
 
-export function Badge({ label, tone = 'soft', icon, className }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'soft', icon, className }: BadgeProps) {
   return (
     <View className={classes('flex-row items-center gap-1 rounded-full px-2 py-1', FILLS[tone], className)}>
       {icon && <Icon name={icon} size={12} colour={tone} />}
@@ -30,4 +31,4 @@ export function Badge({ label, tone = 'soft', icon, className }: BadgeProps) {
       </Text>
     </View>
   );
-}
+});

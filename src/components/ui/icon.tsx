@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { colours, type Colour } from '@/lib/theme';
 
@@ -11,6 +12,6 @@ interface IconProps {
 }
 
 /** Screen readers pass over icons; the control around one carries the label. */
-export function Icon({ name, size = 20, colour = 'ink' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, colour = 'ink' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={colours[colour]} />;
-}
+});

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 
 import type { BundledFile } from '@/data/media-types';
 import { colours, RADIUS } from '@/lib/theme';
 
-export function Thumbnail({ source, size = 64 }: { source: BundledFile; size?: number }) {
+export const Thumbnail = memo(function Thumbnail({ source, size = 64 }: { source: BundledFile; size?: number }) {
   return (
     <Image
       source={source}
@@ -12,4 +13,4 @@ export function Thumbnail({ source, size = 64 }: { source: BundledFile; size?: n
       style={{ width: size, height: size, borderRadius: RADIUS, backgroundColor: colours.stage }}
     />
   );
-}
+});
