@@ -9,6 +9,8 @@ import type { ClipName } from '../../motion/performance';
 
 export const MEDIA_FOLDERS = ['videos', 'posters', 'thumbnails', 'covers', 'body'].map((name) => `assets/${name}`);
 export const INDEX_FILE = 'data/media.generated.ts';
+/** Separate from `INDEX_FILE`, so that the app evaluates no clip's module at start-up. */
+export const BODY_INDEX_FILE = 'data/body-pictures.generated.ts';
 export const MANIFEST_FILE = 'data/media-manifest.generated.json';
 export const MASKS_FILE = 'data/body-masks.generated.json';
 

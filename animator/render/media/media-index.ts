@@ -1,6 +1,6 @@
 import { catalogue } from '../../../src/data/catalogue';
 import { COVER_ASSETS } from './covers';
-import { bodyFile, coverFile, INDEX_FILE, posterFile, save, thumbnailFile, videoFile } from './files';
+import { BODY_INDEX_FILE, bodyFile, coverFile, INDEX_FILE, posterFile, save, thumbnailFile, videoFile } from './files';
 import { BODY_FILES, filesOf, isSaved, type Manifest, type Rendered } from './manifest';
 
 const bundled = (file: string) => `require('../${file}')`;
@@ -20,6 +20,14 @@ const mediaLines = (asset: string, { kind, clips, cues }: Rendered) => [
 const table = (name: string, type: string, lines: string[]) =>
   [`export const ${name}: Record<string, ${type}> = {`, ...lines.map((line) => `  ${line}`), '};\n'].join('\n');
 
+function saveModule(file: string, importedTypes: string, tables: string[]) {
+  const header = [
+    '// Written by `npm run render`. Do not edit.',
+    `import type { ${importedTypes} } from './media-types';\n`,
+  ];
+  return save(file, [...header, ...tables].join('\n'));
+}
+
 /** Lists only files that exist, so the app still bundles part-way through a render. */
 export function saveIndex({ assets }: Manifest) {
   const media = Object.keys(assets)
@@ -33,12 +41,11 @@ export function saveIndex({ assets }: Manifest) {
     ({ imageAsset: asset }) =>
       `'${asset}': { sharp: ${bundled(bodyFile(asset, 'sharp'))}, small: ${bundled(bodyFile(asset, 'small'))} },`,
   );
-  const parts = [
-    '// Written by `npm run render`. Do not edit.',
-    "import type { BodyPicture, BundledFile, Media } from './media-types';\n",
-    table('media', 'Media', media),
-    table('covers', 'BundledFile', covers),
-    table('bodyPictures', 'BodyPicture', bodyPictures),
-  ];
-  return save(INDEX_FILE, parts.join('\n'));
+  return Promise.all([
+    saveModule(INDEX_FILE, 'BundledFile, Media', [
+      table('media', 'Media', media),
+      table('covers', 'BundledFile', covers),
+    ]),
+    saveModule(BODY_INDEX_FILE, 'BodyPicture', [table('bodyPictures', 'BodyPicture', bodyPictures)]),
+  ]);
 }

@@ -5,7 +5,7 @@ import { median, sum } from 'd3-array';
 import { createFile, MP4BoxBuffer } from 'mp4box';
 import { expect, test } from 'vitest';
 import { ASSETS, hasMotion, loadMovement } from '../../motion/library';
-import { INDEX_FILE, pathOf, videoFile } from './files';
+import { BODY_INDEX_FILE, INDEX_FILE, pathOf, videoFile } from './files';
 import { isBodyFresh, isFresh, readManifest } from './manifest';
 import { savedPaths } from './prune';
 
@@ -31,7 +31,8 @@ test('the turning body has the present look', () => {
 });
 
 test('the index lists exactly the files that are there', () => {
-  const listed = readFileSync(pathOf(INDEX_FILE), 'utf8').matchAll(/require\('\.\.\/(.+?)'\)/g);
+  const indexSource = [INDEX_FILE, BODY_INDEX_FILE].map((file) => readFileSync(pathOf(file), 'utf8')).join('');
+  const listed = indexSource.matchAll(/require\('\.\.\/(.+?)'\)/g);
   expect(new Set(Array.from(listed, ([, file]) => pathOf(file)))).toEqual(new Set(savedPaths()));
 });
 
