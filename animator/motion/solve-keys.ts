@@ -11,7 +11,7 @@ import { DIRECTION_WORDS, type Placement } from './placements';
 import { plantedAt, sharedPivots, type Scene } from './scene';
 import type { ScriptedKey } from './script';
 import { BETWEEN_STIFFNESS } from './stiffness';
-import { unmetAngles, wishesOf, type Wishes } from './wishes';
+import { unmetAngles, wishesOf } from './wishes';
 
 export interface SolvedKey extends ScriptedKey {
   body: PosedBody;

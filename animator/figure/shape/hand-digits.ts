@@ -1,13 +1,5 @@
 // The left hand's thumb and fingers, in the arm's frame.
-import {
-  DIGIT_JOINTS,
-  DIGIT_RADII,
-  DIGIT_TIPS,
-  DIGITS,
-  PALM_PLANE,
-  padDirection,
-  type Digit,
-} from '../../rig/hand-shapes';
+import { DIGIT_JOINTS, DIGIT_RADII, DIGIT_TIPS, DIGITS, padDirection, type Digit } from '../../rig/hand-shapes';
 import { smoothstep, type Vec3 } from '../../rig/maths';
 import { mound } from './head-curves';
 import { cone, length, type Solid } from './solids';
