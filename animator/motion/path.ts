@@ -1,6 +1,6 @@
 // The figure's path through its keys. Waypoints are solved a few times a second and joined by a smooth curve, which
 // each frame then only has to touch up. No frame depends on another, so they can be solved in any order.
-import { type Angles } from '../rig/joints';
+import type { Angles } from '../rig/joints';
 import { mix, smoothstep } from '../rig/maths';
 import { evaluate, solve } from '../solver/solve';
 import { momentBetween } from './between';

@@ -14,14 +14,14 @@ export interface SpeechService {
 }
 
 /** A phone picks its own installed voice for a language. A browser may pick one on a server, so there one is named. */
-async function offlineVoice(): Promise<SpeechOptions | undefined> {
+async function findOfflineVoice(): Promise<SpeechOptions | undefined> {
   const voices: (Voice & Partial<WebVoice>)[] = await getAvailableVoicesAsync();
   const voice = voices.find(({ language, localService }) => language.startsWith('en') && localService !== false);
   return voice && { language: 'en', voice: voice.localService ? voice.identifier : undefined };
 }
 
 export function createSpeechService(): SpeechService {
-  let voice: ReturnType<typeof offlineVoice> | undefined;
+  let voice: ReturnType<typeof findOfflineVoice> | undefined;
   let latestTurn = 0;
 
   function stop() {
@@ -34,7 +34,7 @@ export function createSpeechService(): SpeechService {
     async say(words) {
       const stopping = stop();
       const turn = latestTurn;
-      const [options] = await Promise.all([(voice ??= offlineVoice()), stopping]);
+      const [options] = await Promise.all([(voice ??= findOfflineVoice()), stopping]);
       // With a session of its own, iOS lowers the user's music for the words and then restores it.
       if (options && turn === latestTurn) speak(words, { ...options, useApplicationAudioSession: false });
     },

@@ -1,9 +1,9 @@
 import { type Motion } from '../../motion';
-import { cobraLift, legsFlat, longMat, palmsByChest } from '../shared/face-down';
+import { cobraLift, createLegsFlatPosture, longMat, palmsByChest } from '../shared/face-down';
 
 export const motion: Motion = {
   props: [longMat],
   view: { around: 62, above: 10 },
-  always: legsFlat(3),
+  always: createLegsFlatPosture(3),
   keys: [palmsByChest(46), { name: 'cobra', seconds: 3, pose: cobraLift, place: { chest: 'free', elbow: { x: 23 } } }],
 };

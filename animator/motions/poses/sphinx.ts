@@ -1,5 +1,5 @@
 import { floor, lyingOnFront, type Motion, type Places } from '../../motion';
-import { legsFlat, longMat } from '../shared/face-down';
+import { createLegsFlatPosture, longMat } from '../shared/face-down';
 
 const forearmsParallel: Places = {
   hand: { on: floor, slides: true, x: 17, z: 74, points: 'forward' },
@@ -9,7 +9,7 @@ const forearmsParallel: Places = {
 export const motion: Motion = {
   props: [longMat],
   view: { around: 68, above: 10 },
-  always: legsFlat(0),
+  always: createLegsFlatPosture(0),
   keys: [
     {
       name: 'face down',

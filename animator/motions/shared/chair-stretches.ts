@@ -25,7 +25,7 @@ export const sittingTall: Key = {
 export const headAndShoulders = ['head', 'chest2', 'clavicleL', 'clavicleR'] as const;
 
 /** The left hand on the seat's edge, thumb on top and fingers curled over it. Requires the `clasp` hand shape. */
-export const seatEdge = (z: number): Goal => ({
+export const createSeatEdgeGrip = (z: number): Goal => ({
   x: 21.5,
   y: seat.height + 3,
   z,

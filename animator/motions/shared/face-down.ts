@@ -15,7 +15,7 @@ export const palmsByChest = (z: number): Key => ({
 });
 
 /** The pelvis has a height, not a floor contact, which would pivot the legs on the thighs and lift the ankles. */
-export const legsFlat = (pelvisZ: number): Posture => ({
+export const createLegsFlatPosture = (pelvisZ: number): Posture => ({
   pose: { hipOut: 0, hipTurn: 0, knee: 0, ankle: -68, ankleSide: 0, toes: 0 },
   place: { pelvis: { x: 0, y: 10.5, z: pelvisZ } },
 });

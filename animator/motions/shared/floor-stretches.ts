@@ -68,7 +68,7 @@ export const shouldersDown = { upperFlex: 0, neckFlex: 0, ...hipsLevel, lowerSid
 export const lyingLong: Key = { name: 'lying', base: lyingOnBack() };
 
 /** Keeps the neck level when lying on one side. */
-export const headRest = (x: number) => blanket({ at: [x, 4], height: 14, width: 26, depth: 42 });
+export const createHeadRest = (x: number) => blanket({ at: [x, 4], height: 14, width: 26, depth: 42 });
 
 /** On the right side with the hips and knees at right angles, and the head toward -x. */
 export const curledOnSide: Posture = {

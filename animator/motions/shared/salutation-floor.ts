@@ -1,10 +1,10 @@
 // The part of the sun salutation from plank to downward dog, which is the same whichever leg leads.
 import { floor, type Key } from '../../motion';
 import { breathing } from './breath';
-import { chestAndChinDown, cobraLift, dogShape, legsFlat } from './face-down';
+import { chestAndChinDown, cobraLift, dogShape, createLegsFlatPosture } from './face-down';
 import { toesBack } from './salutation-steps';
 
-const cobraLegs = legsFlat(-29);
+const cobraLegs = createLegsFlatPosture(-29);
 
 export const downToTheMatAndUp: Key[] = [
   ...breathing(

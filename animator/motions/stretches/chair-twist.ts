@@ -1,5 +1,5 @@
 import { sittingOn, skinOf, type Motion } from '../../motion';
-import { seat, seatEdge, sittingTall, tallBack } from '../shared/chair-stretches';
+import { seat, createSeatEdgeGrip, sittingTall, tallBack } from '../shared/chair-stretches';
 
 const turned = (share: number) => ({
   ...tallBack,
@@ -27,10 +27,15 @@ export const motion: Motion = {
       name: 'hands placed',
       seconds: 1,
       pose: { ...turned(0.72), neckTwist: 25, wristL: -30 },
-      place: { handR: { on: skinOf('thighL', [1, 0, 0.9], 10) }, handL: seatEdge(-8) },
+      place: { handR: { on: skinOf('thighL', [1, 0, 0.9], 10) }, handL: createSeatEdgeGrip(-8) },
       hands: { L: 'clasp', R: 'cup' },
     },
-    { name: 'looking behind', seconds: 1.6, pose: { ...turned(1), wristL: -30 }, place: { handL: seatEdge(-8) } },
+    {
+      name: 'looking behind',
+      seconds: 1.6,
+      pose: { ...turned(1), wristL: -30 },
+      place: { handL: createSeatEdgeGrip(-8) },
+    },
   ],
   view: { around: 66, above: 12 },
 };

@@ -1,5 +1,5 @@
 import { skinOf, type Motion } from '../../motion';
-import { seat, seatEdge, sittingTall, tallBack } from '../shared/chair-stretches';
+import { seat, createSeatEdgeGrip, sittingTall, tallBack } from '../shared/chair-stretches';
 
 const turned = { neckTwist: -42, shrugL: -7, wristL: -40 };
 
@@ -22,7 +22,7 @@ export const motion: Motion = {
       seconds: 0.8,
       effort: 0.1,
       pose: { ...turned, neckFlex: 8, armRaiseR: 125, armPlaneR: 55, armTurnR: 15, elbowR: 96, pronateR: 70 },
-      place: { handL: { ...seatEdge(-4), x: 26, y: 50 } },
+      place: { handL: { ...createSeatEdgeGrip(-4), x: 26, y: 50 } },
       hands: { L: 'clasp' },
     },
     {
@@ -32,7 +32,7 @@ export const motion: Motion = {
       pose: turned,
       place: {
         head: { faces: [-0.7, -0.35, 0.7] },
-        handL: seatEdge(-4),
+        handL: createSeatEdgeGrip(-4),
         handR: { on: skinOf('head', [0, 1, -0.6]), points: [0.7, -0.2, -0.7] },
       },
       hands: { L: 'clasp', R: 'cup' },
@@ -42,7 +42,7 @@ export const motion: Motion = {
       seconds: 1.6,
       effort: 1,
       pose: { shrugL: -8, wristL: -40 },
-      place: { head: { faces: [-0.52, -0.68, 0.52], points: [-0.48, 0.73, 0.48] }, handL: seatEdge(-4) },
+      place: { head: { faces: [-0.52, -0.68, 0.52], points: [-0.48, 0.73, 0.48] }, handL: createSeatEdgeGrip(-4) },
     },
   ],
   view: { around: 52, above: 16, focus: ['head', 'handL', 'handR', 'forearmR'] },

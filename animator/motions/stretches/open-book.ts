@@ -1,8 +1,8 @@
 import { floor, mat, type Motion } from '../../motion';
-import { curledOnSide, headRest } from '../shared/floor-stretches';
+import { curledOnSide, createHeadRest } from '../shared/floor-stretches';
 
 const armLong = { armRaiseL: 90, elbowL: 4, wristL: 0 };
-const pillow = headRest(-78);
+const pillow = createHeadRest(-78);
 
 export const motion: Motion = {
   props: [pillow, mat({ at: [-12, 24], turn: 90, width: 110 })],

@@ -1,7 +1,7 @@
 import { blanket, floor, mat, mirrored, skinOf, type Motion } from '../../motion';
 import { curledOnSide } from '../shared/floor-stretches';
 
-// Shorter than `headRest`, which would hide the rear shoulder from the camera.
+// Shorter than `createHeadRest`, which would hide the rear shoulder from the camera.
 const pillow = blanket({ at: [78, 4], height: 14, width: 26, depth: 34 });
 
 export const motion: Motion = {

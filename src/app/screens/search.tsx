@@ -14,15 +14,15 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const query = useDeferredValue(text.trim());
   const matches = useMatches(query);
   const searched = query !== '';
-  const resultCount = searched ? counted(matches.length, 'result') : undefined;
+  const resultCountLabel = searched ? counted(matches.length, 'result') : undefined;
 
   return (
     <Screen
       title="Search"
       onBack={navigation.goBack}
       actions={
-        <LiveRegion message={resultCount}>
-          <Text variant="fact">{resultCount}</Text>
+        <LiveRegion message={resultCountLabel}>
+          <Text variant="fact">{resultCountLabel}</Text>
         </LiveRegion>
       }
     >

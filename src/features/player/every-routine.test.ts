@@ -3,7 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import { content } from '@/db/content';
 import { useRoutineTotalSec, useTimeline } from '@/features/routines/hooks/useTimeline';
 
-import { tipOf } from './guidance';
+import { getCurrentTip } from './guidance';
 import { stageOf } from './moment';
 import { pictureOf } from './picture';
 import { finishedItemCount, questionOf } from './run';
@@ -16,7 +16,7 @@ test.each(content.routines.all)('$title plays to Done in the time that its card 
   let seconds = 0;
 
   while (!session.run.done) {
-    if (!pictureOf(session).clip || !tipOf(session.run)) throw new Error(`Nothing to show at ${seconds} s`);
+    if (!pictureOf(session).clip || !getCurrentTip(session.run)) throw new Error(`Nothing to show at ${seconds} s`);
     if (stageOf(session.run) === 'work') heldSteps.add(session.run.stepIndex);
     if (questionOf(session.run)) session = reduceSession(session, { type: 'accept-note' }, seconds * 1000);
     session = reduceSession(session, { type: 'tick' }, ++seconds * 1000);

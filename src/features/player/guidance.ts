@@ -30,7 +30,7 @@ export function sideNoteOf({ item, side }: Step): string | undefined {
 }
 
 /** The one line of advice on screen: how to begin, then each tip in turn, then the way out. */
-export function tipOf(run: Run): string | undefined {
+export function getCurrentTip(run: Run): string | undefined {
   if (run.timeline.continuous) return 'Follow the figure, and move with your breath.';
   const { movement } = currentStep(run).item;
   const stage = stageOf(run);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { SAMPLE_IDS, sampleFlow, sampleTimeline } from '../../../test/support/sample-routines';
-import { sideNoteOf, tipOf } from './guidance';
+import { sideNoteOf, getCurrentTip } from './guidance';
 import { countdownOf, routineLeftMs, stageOf } from './moment';
 import { currentStep, finishedItemCount, isPlaying, pendingNotes, questionOf, reduceRun, startRun } from './run';
 
@@ -80,7 +80,7 @@ describe('a pose that is risky to rush', () => {
       'headstand work 9',
       'headstand exit 8',
     ]);
-    expect([37, 42].map((seconds) => tipOf(after(seconds)))).toEqual(['Tuck.', 'Rest.']);
+    expect([37, 42].map((seconds) => getCurrentTip(after(seconds)))).toEqual(['Tuck.', 'Rest.']);
   });
 
   test('less time leaves the whole exit, and more time does not undo one', () => {
@@ -124,7 +124,7 @@ describe('a safety note', () => {
 });
 
 test('the tip says how to begin and then takes turns, and the side note names the side', () => {
-  expect([0, 5, 12, 19].map((seconds) => tipOf(play(neck(), seconds)))).toEqual([
+  expect([0, 5, 12, 19].map((seconds) => getCurrentTip(play(neck(), seconds)))).toEqual([
     'Stand.',
     'Go gently.',
     'Breathe.',

@@ -3,7 +3,7 @@ import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { LiveRegion } from '@/components/ui/live-region';
 import { Heading, Text } from '@/components/ui/text';
 
-import { sideNoteOf, tipOf } from '../guidance';
+import { sideNoteOf, getCurrentTip } from '../guidance';
 import { usePlayerSizes } from '../hooks/usePlayerSizes';
 import { useRun } from '../hooks/useRun';
 import { breathOf } from '../moment';
@@ -20,7 +20,7 @@ export function StepCaption({ store }: { store: SessionStore }) {
     return {
       name: step.item.movement.name,
       subtitle: sideNoteOf(step) ?? step.item.movement.sanskritName,
-      tip: tipOf(run),
+      tip: getCurrentTip(run),
       isBreathing: breathOf(run) !== undefined,
     };
   });
