@@ -42,7 +42,9 @@ test('every cue follows playback within 0.25 s of its marker', async ({ page }) 
   }
 });
 
+// A seek restores playbackRate, so these tests pause first to keep currentTime at the seek target.
 test('Skip seeks the video to each next marker', async ({ app, page }) => {
+  await app.button('Pause').click();
   for (const markerSec of MARKER_TIMES_SEC.slice(1)) {
     await app.button('Skip').click();
     await expect.poll(() => getVideoTime(page)).toBeCloseTo(markerSec, 1);
@@ -51,6 +53,7 @@ test('Skip seeks the video to each next marker', async ({ app, page }) => {
 
 test('Back within 3 s of a marker seeks the video to the previous marker', async ({ app, page }) => {
   await advanceVideoTo(page, MARKER_TIMES_SEC[2] + 1);
+  await app.button('Pause').click();
   await app.button('Back').click();
   await expectCueIndex(page, 1);
   await expect.poll(() => getVideoTime(page)).toBeCloseTo(MARKER_TIMES_SEC[1], 1);
@@ -58,6 +61,7 @@ test('Back within 3 s of a marker seeks the video to the previous marker', async
 
 test('Back more than 3 s after a marker seeks the video to that marker', async ({ app, page }) => {
   await advanceVideoTo(page, MARKER_TIMES_SEC[2] + 3.5);
+  await app.button('Pause').click();
   await app.button('Back').click();
   await expectCueIndex(page, 2);
   await expect.poll(() => getVideoTime(page)).toBeCloseTo(MARKER_TIMES_SEC[2], 1);
