@@ -5,7 +5,6 @@ const tower = cableTower({ attachment: 'cuff', height: 14, from: [72, 24] });
 
 export const motion: Motion = {
   props: [tower],
-  braced: true,
   lit: 'L',
   always: {
     pose: { ...flatBack, lean: 2, turn: 0, roll: 0, kneeR: 6, kneeL: 2, hipTurnL: 0, ankleL: 0 },
