@@ -9,6 +9,6 @@ export default {
   darkMode: 'class',
   theme: {
     colors: { ...colours, transparent: 'transparent' },
-    extend: { fontFamily: fonts, borderRadius: { card: `${RADIUS}px` } },
+    extend: { fontFamily: fonts, borderRadius: { card: `${RADIUS}px` }, maxWidth: { reading: '680px' } },
   },
 } satisfies Config;

@@ -18,7 +18,7 @@ const TAB_LIST_ROLE = Platform.select<ViewProps>({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation" className="border-t border-line bg-ground" style={{ paddingBottom: insets.bottom }}>
-      <View {...TAB_LIST_ROLE} collapsable={false} className="w-full max-w-[680px] flex-row self-center">
+      <View {...TAB_LIST_ROLE} collapsable={false} className="w-full max-w-reading flex-row self-center">
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
           const icon = ICONS[name as TabName];

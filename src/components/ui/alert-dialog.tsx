@@ -7,8 +7,9 @@ import type { Colour } from '@/lib/theme';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
-import { OVERLAY_CLASSES, useCoversApp, useReturnFocus } from './overlay';
+import { OVERLAY_CLASSES, useCoversApp } from './overlay';
 import { Heading, Text } from './text';
+import { useReturnFocus } from './use-return-focus';
 
 interface DialogAction {
   label: string;

@@ -9,8 +9,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { classes } from '@/lib/classes';
 
 import { IconButton } from './icon-button';
-import { OVERLAY_CLASSES, useCoversApp, useReturnFocus } from './overlay';
+import { OVERLAY_CLASSES, useCoversApp } from './overlay';
 import { Heading } from './text';
+import { useReturnFocus } from './use-return-focus';
 
 const CLOSING_DISTANCE = 90;
 const CLOSING_SPEED = 800;

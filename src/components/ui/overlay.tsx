@@ -1,5 +1,5 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -14,15 +14,6 @@ export function useCoversApp(open: boolean) {
     useOverlayCount.setState((count) => count + 1);
     return () => useOverlayCount.setState((count) => count - 1);
   }, [open]);
-}
-
-/** In a browser, gives the focus back to whatever had it when the dialog opened. */
-export function useReturnFocus(open: boolean) {
-  const opener = useRef<HTMLElement | null>(null);
-  useLayoutEffect(() => {
-    if (open && Platform.OS === 'web') opener.current = document.activeElement as HTMLElement | null;
-  }, [open]);
-  return () => opener.current?.focus();
 }
 
 /** Draws dialogs and sheets above its children. */

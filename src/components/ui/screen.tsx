@@ -8,7 +8,7 @@ import { classes } from '@/lib/classes';
 import { IconButton } from './icon-button';
 import { Heading, Text } from './text';
 
-const READING_WIDTH = 'w-full max-w-[680px] self-center';
+const READING_WIDTH = 'w-full max-w-reading self-center';
 
 interface ScreenFrameProps {
   title?: string;

@@ -60,7 +60,7 @@ export function DetailPage({ video, title, subtitle, facts, children }: DetailPa
         <View className="bg-stage" onLayout={({ nativeEvent }) => setVideoHeight(nativeEvent.layout.height)}>
           {video}
         </View>
-        <View className="w-full max-w-[680px] gap-7 self-center px-4 pb-10 pt-5">
+        <View className="w-full max-w-reading gap-7 self-center px-4 pb-10 pt-5">
           <View className="gap-1">
             <Heading level={1}>{title}</Heading>
             {subtitle !== undefined && <Text>{subtitle}</Text>}

@@ -21,7 +21,7 @@ export function VideoPanel({ onPausedChange, switcher, children, ...clipProps }:
   return (
     <View className="items-center">
       <ClipView {...clipProps} style={{ width: size, height: size }} />
-      <View className="w-full max-w-[680px] flex-row flex-wrap items-center gap-2 px-4 pb-3 pt-1">
+      <View className="w-full max-w-reading flex-row flex-wrap items-center gap-2 px-4 pb-3 pt-1">
         {switcher}
         <View className="grow flex-row justify-end gap-2">
           {children}

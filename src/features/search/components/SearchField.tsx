@@ -21,7 +21,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
   return (
     <View
       className={classes(
-        'mx-4 mb-2 max-w-[680px] flex-row items-center gap-2 rounded-card border bg-surface pl-3',
+        'mx-4 mb-2 max-w-reading flex-row items-center gap-2 rounded-card border bg-surface pl-3',
         focused ? 'border-lime' : 'border-line',
       )}
     >
