@@ -1,6 +1,5 @@
 import { cableTower, kneeling, mat, type Motion } from '../../motion';
-import { straightWrists } from '../shared/pulls';
-import { midriff } from '../shared/trunk-work';
+import { straightWrists, upperBody } from '../shared/pulls';
 
 const tower = cableTower({ attachment: 'rope', from: [0, 70] });
 
@@ -13,8 +12,8 @@ export const motion: Motion = {
   },
   keys: [
     { name: 'back long', base: kneeling(), pose: { lean: 24, lowerFlex: -2, upperFlex: 0, elbow: 130 } },
-    { name: 'curled down', pause: 0.3, pose: { lean: 30, lowerFlex: 40, upperFlex: 34 } },
+    { name: 'curled down', pause: 0.3, pose: { lean: 25, lowerFlex: 40, upperFlex: 34 } },
   ],
-  view: { around: 68, above: 0, focus: midriff },
+  view: { around: 64, above: -9, focus: upperBody },
   formView: { around: 108, above: 8 },
 };

@@ -16,5 +16,5 @@ export const motion: Motion = {
     { name: 'bowed', pose: { lean: 72, knee: 24, neckFlex: -10 }, place: { pelvis: { z: -21 } } },
   ],
   view: { around: 122, above: 12 },
-  formView: { around: 78, above: 16 },
+  formView: { around: -101, above: 21 },
 };

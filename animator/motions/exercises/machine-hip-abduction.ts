@@ -10,6 +10,6 @@ export const motion: Motion = {
     { name: 'knees together', base: recliningOn(machine, { feet: false }), pose: { hipOut: 3 } },
     { name: 'knees apart', pause: 0.45, pose: { hipOut: 40 } },
   ],
-  view: { around: 68, above: 30 },
+  view: { around: 72, above: 28, focus: ['pelvis', 'lumbar2', 'shinL', 'shinR'] },
   formView: { around: 22, above: 18 },
 };

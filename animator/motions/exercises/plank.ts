@@ -35,6 +35,6 @@ export const motion: Motion = {
     { name: 'one line', seconds: 0.9, effort: 1, pose: line, place: { knee: 'free' } },
     { name: 'breathing in', seconds: 1, pause: 2.2, effort: 1, pose: line, breath: { chest: 0.6 } },
   ],
-  view: { around: 58, above: -4 },
+  view: { around: 74, above: -6, focus: ['head', 'pelvis', 'handL'] },
   formView: { around: 92, above: 10 },
 };

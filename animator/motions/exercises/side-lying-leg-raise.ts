@@ -30,5 +30,5 @@ export const motion: Motion = {
     { name: 'leg raised', pause: 0.3, pose: { hipOutL: 42 } },
   ],
   formView: { around: -8, above: 20 },
-  view: { around: -166, above: 30 },
+  view: { around: -150, above: 45, focus: ['pelvis', 'lumbar2', 'thighL', 'footL'] },
 };
