@@ -87,15 +87,16 @@ export const shoulderPress = (options: Placement = {}) =>
     crank: [0, 9, 3],
   });
 
+/** The back pad tilts forward, which puts the elbows over the grips within the shoulders' range of extension. */
 export const seatedDip = (options: Placement = {}) =>
   press('seated dip', options, {
-    seat: { incline: 88, backLength: 50 },
+    seat: { incline: 105, backLength: 50 },
     stackZ: -78,
     stackHeight: 150,
-    start: [29, 64, -16],
-    end: [28, 42, -7],
+    start: [29, 63, -13],
+    end: [28, 41, -2],
     pivotNear: [28, 32, -66],
-    gripAxis: [0, -0.7, -1],
-    tip: [3, -8, -14],
+    gripAxis: [0, -0.22, -1],
+    tip: [3, -4, -16],
     crank: [0, -4, 13],
   });

@@ -6,10 +6,10 @@ const bench = adjustableBench({ at: [35, feet - 4], turn: 90 });
 
 const feetOnBench: Posture = {
   pose: { ...plank().pose, y: 58, lean: 90, armRaise: 85 },
-  place: { hand: { on: floor, x: 36, z: 43.5, points: heading(28) }, toes: { on: bench.back, x: 9, z: feet + 4 } },
+  place: { hand: { on: floor, x: 39, z: 40.5, points: heading(36) }, toes: { on: bench.back, x: 9, z: feet + 4 } },
 };
 
-const [top, bottom] = createFloorPushUpKeys(feetOnBench, 27, [46, 78]);
+const [top, bottom] = createFloorPushUpKeys(feetOnBench, 26, [46, 78]);
 
 export const motion: Motion = {
   props: [bench],
@@ -17,7 +17,7 @@ export const motion: Motion = {
   // Rolling onto the toe tips carries the elbows forward over the wrists.
   keys: [
     { ...top, pose: { ...top.pose, ankle: 41 } },
-    { ...bottom, pose: { ...bottom.pose, ankle: -12 }, place: { ...bottom.place, elbow: { x: 31 } } },
+    { ...bottom, pose: { ...bottom.pose, ankle: -24 }, place: { ...bottom.place, elbow: { x: 34 } } },
   ],
   view: { around: 35, above: 2 },
   formView: { around: 88, above: 8 },

@@ -7,7 +7,7 @@ const piked: Posture = {
 };
 
 export const motion: Motion = {
-  always: { pose: { knee: 14, lowerFlex: 14, upperFlex: 0 } },
+  always: { pose: { knee: 2, lowerFlex: 14, upperFlex: 0 } },
   keys: [
     {
       name: 'upside-down V',
@@ -18,8 +18,8 @@ export const motion: Motion = {
     {
       name: 'head low',
       effort: 0.55,
-      pose: { ankle: -27, neckFlex: -8 },
-      place: { head: { y: 16, z: 72 }, elbow: { x: 34 } },
+      pose: { ankle: -32, neckFlex: -8 },
+      place: { head: { y: 16, z: 75 }, elbow: { x: 33 } },
     },
   ],
   view: { around: 28, above: -2 },

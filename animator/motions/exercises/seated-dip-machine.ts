@@ -13,11 +13,11 @@ export const motion: Motion = {
     {
       name: 'elbows square',
       base: recliningOn(machine, { feet: [13, 44] }),
-      pose: { armRaise: 62, armPlane: -68, elbow: 86 },
+      pose: { armRaise: 62, armPlane: -68, elbow: 88 },
       place: { elbow: { x: 28 } },
     },
-    { name: 'arms straight', pause: 0.25, pose: { elbow: 8, armTurn: 0 } },
+    { name: 'arms straight', pause: 0.25, pose: { armRaise: 15, armPlane: 0, armTurn: 0, elbow: 8 } },
   ],
   view: { around: 118, above: 10, focus: upperBody },
-  formView: { around: -58, above: 10 },
+  formView: { around: -66, above: 10 },
 };
