@@ -30,6 +30,7 @@ export function chair(options: Placement = {}) {
     { fixed },
     {
       seat: plane('chair seat', [0, HEIGHT, 0], UP),
+      edge: rail('edge of the seat', [22.4, HEIGHT - 1.5, -14], [22.4, HEIGHT - 1.5, 14]),
       back: plane('chair back', along(top, normal, 0.9), normal),
       top: plane('top of the chair', along(top, UP, HANDLE_RADIUS), UP),
       rail: rail('chair rail', atX(top, -13), atX(top, 13)),

@@ -24,14 +24,8 @@ export const sittingTall: Key = {
 
 export const headAndShoulders = ['head', 'chest2', 'clavicleL', 'clavicleR'] as const;
 
-/** The left hand on the seat's edge, thumb on top and fingers curled over it. Requires the `clasp` hand shape. */
-export const createSeatEdgeGrip = (z: number): Goal => ({
-  x: 21.5,
-  y: seat.height + 3,
-  z,
-  faces: [-0.8, -0.6, 0],
-  points: [0.6, -0.8, 0],
-});
+/** A hand round the seat's side edge at `z`, thumb on top and fingers underneath. Requires the `clasp` hand shape. */
+export const createSeatEdgeGrip = (z: number): Goal => ({ grip: seat.edge, thumb: 'forward', points: 'down', z });
 
 export const handsBehindHead: Places = { hand: { on: skinOf('head', [0.75, 0.15, -1]) } };
 
