@@ -50,7 +50,7 @@ const rightLegLeading: Key[] = [
   ...breathing(0.7, 1, at(1, lungeOnPalms), at(0.7, footHovering), at(0.7, kneeUnderChest), {
     name: 'plank-pose',
     seconds: 1.1,
-    pose: { ...straightBody, neckFlex: 0, elbow: 4, shoulderForward: 4, ankle: 26 },
+    pose: { ...straightBody, neckFlex: 0, elbow: 4, shoulderForward: 4, ankle: 34 },
     place: { ballL: toesBack(8), pelvis: { x: 0 }, chest: { x: 0 } },
   }),
   ...downToTheMatAndUp,

@@ -14,10 +14,10 @@ export const palmsByChest = (z: number): Key => ({
   place: { hand: { on: floor, x: 24, z, points: 'forward' }, instep: { on: floor, x: 9 } },
 });
 
-/** The pelvis has a height, not a floor contact, which would pivot the legs on the thighs and lift the ankles. */
+/** The thighs take the floor contact: they are deeper than the pelvis, whose own contact would lift the ankles. */
 export const createLegsFlatPosture = (pelvisZ: number): Posture => ({
   pose: { hipOut: 0, hipTurn: 0, knee: 0, ankle: -68, ankleSide: 0, toes: 0 },
-  place: { pelvis: { x: 0, y: 10.5, z: pelvisZ } },
+  place: { thigh: { on: floor }, pelvis: { x: 0, y: 10.5, z: pelvisZ } },
 });
 
 export const straightBody = { lowerFlex: 0, upperFlex: 0, hipFlex: 2, knee: 1 };

@@ -51,7 +51,7 @@ export const downToTheMatAndUp: Key[] = [
       through: true,
       seconds: 0.9,
       pose: { lowerFlex: -20, upperFlex: -12, neckFlex: -12, ankle: -32, toes: 70, shoulderForward: 0 },
-      place: { pelvis: { y: 23 }, knee: { on: floor, x: 8, z: -71 }, ankle: { x: 8, y: 13 } },
+      place: { thigh: 'free', pelvis: { y: 23 }, knee: { on: floor, x: 8, z: -71 }, ankle: { x: 8, y: 13 } },
     },
     {
       name: 'toes tucked',

@@ -4,7 +4,7 @@ import { floor, type Goal, type Key, type Places } from '../../motion';
 import { armsOverhead, palmsPressed } from './standing-poses';
 
 export const FOOT_X = 6;
-export const PALMS_Z = 9;
+export const PALMS_Z = 3;
 const TOES_BACK_Z = -118;
 
 export const toesBack = (x: number): Goal => ({ on: floor, x, z: TOES_BACK_Z, points: 'forward' });
@@ -96,16 +96,16 @@ export const lungeOnPalms: Key = {
   place: { ...palmsFlat, kneeR: 'free', pelvis: { x: 0, y: 53 }, chest: { x: 0 } },
 };
 
-/** Aimed wide and forward: the arm presses the calf inward, so the ankle settles at x = `FOOT_X`, z = 0. */
+/** Aimed wide: the arm presses the calf inward, so the ankle settles at x = `FOOT_X`. */
 export const frontFootLanding: Places = {
-  footL: { ...footAtFront(FOOT_X + 5), z: 2 },
-  kneeL: { x: FOOT_X + 5, z: 2 },
+  footL: footAtFront(FOOT_X + 5),
+  kneeL: { x: FOOT_X + 5, z: 0 },
 };
 
 export const equestrian: Key = {
   name: 'equestrian',
   hands: 'flat',
-  pose: { lowerFlex: 8, upperFlex: -15, ankleR: 24, neckFlex: -32, elbow: 5, shoulderForward: 10, shrug: -5 },
+  pose: { lowerFlex: -4, upperFlex: -9, ankleR: 24, neckFlex: -32, elbow: 3, shoulderForward: 14, shrug: -10 },
   place: { ...onFingertips, kneeR: { on: floor, x: -8 }, kneeL: { x: 12 }, pelvis: { x: 0, y: 32 }, chest: { x: 0 } },
 };
 
