@@ -2,10 +2,21 @@ import { floor, sittingOnFloor, skinOf, type Goal, type Motion } from '../../mot
 
 const lookingDown = { lean: 0, lowerFlex: 12, upperFlex: 8, neckFlex: 20 };
 const rightUp = { hipOutR: 29, hipTurnR: 109, kneeR: 150, ankleR: -50, ankleSideR: -24, shinTurnR: 5 };
-const bothUp = { ...rightUp, hipOutL: 26, hipTurnL: 104, kneeL: 144, ankleL: -32, ankleSideL: 14, shinTurnL: 20 };
+const bothUp = {
+  ...rightUp,
+  hipOutR: 32,
+  hipOutL: 32,
+  hipTurnL: 104,
+  kneeL: 142,
+  ankleL: -42,
+  ankleSideL: 18,
+  shinTurnL: 16,
+};
 const down: Goal = { on: floor, slides: true };
 const onShin: Goal = { on: skinOf('shin', 'in', 4) };
 const onKnee: Goal = { on: skinOf('knee', 'in', -2) };
+const underLeftFoot: Goal = { on: skinOf('instepL', [1, 0.3, 0]), points: [0.8, 0.15, 0.6] };
+const chestCentred: Goal = { from: 'pelvis', x: 0, z: 7 };
 
 export const motion: Motion = {
   range: 'advanced',
@@ -37,15 +48,28 @@ export const motion: Motion = {
       name: 'left foot lifted',
       through: true,
       seconds: 0.9,
-      pose: { ...rightUp, hipOutL: 32, hipTurnL: 109, kneeL: 118, ankleL: -50 },
-      place: { instepL: 'free', handR: { x: -40, y: 18, z: 26 } },
+      pose: { ...rightUp, hipOutL: 32, hipTurnL: 109, kneeL: 116, ankleL: -48, pronateR: 20 },
+      place: { instepL: 'free', handR: { x: -38, y: 21, z: 42 } },
     },
-    { name: 'both feet up', seconds: 1, pose: { ...bothUp, hipTurnL: 109, kneeL: 141, shinTurnL: 6 } },
+    {
+      name: 'left foot cradled',
+      through: true,
+      seconds: 0.7,
+      pose: { ...bothUp, hipTurnL: 109, kneeL: 112, ankleSideL: 8, shinTurnL: 4, pronateR: 10 },
+      place: { handR: underLeftFoot, chest: chestCentred },
+    },
+    {
+      name: 'both feet up',
+      seconds: 0.9,
+      pose: { ...bothUp, hipTurnL: 109, kneeL: 138, ankleSideL: 10, shinTurnL: 8, pronateR: 10 },
+      place: { handR: underLeftFoot, chest: chestCentred },
+    },
     {
       name: 'lotus',
       seconds: 1.4,
-      pose: { ...bothUp, lean: 0, lowerFlex: 0, upperFlex: 0, neckFlex: 1, armTurn: 35, pronate: 20, wrist: -15 },
+      pose: { ...bothUp, lean: 0, lowerFlex: 0, upperFlex: 0, neckFlex: 1, armTurn: 35, pronate: 20, wrist: -6 },
       place: {
+        instepL: { on: skinOf('thighR', [1, 0, -0.35], 1.5) },
         wrist: { on: skinOf('thigh', [-1, 0, 0.2], 10) },
         chest: { from: 'pelvis', x: 0 },
         head: { from: 'pelvis', x: 0 },
@@ -53,5 +77,5 @@ export const motion: Motion = {
       hands: 'pinch',
     },
   ],
-  view: { around: 24, above: 20 },
+  view: { around: -12, above: 24 },
 };

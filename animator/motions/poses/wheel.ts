@@ -3,12 +3,12 @@ import { floor, lyingOnBack, type Motion } from '../../motion';
 export const motion: Motion = {
   range: 'advanced',
   exit: true,
-  view: { around: 96, above: 14 },
+  view: { around: 84, above: 12 },
   always: { place: { knee: { x: 12 } } },
   keys: [
     {
       name: 'lying',
-      base: lyingOnBack({ kneesBent: true, feet: 29 }),
+      base: lyingOnBack({ kneesBent: true, feet: 27 }),
       place: { hand: { on: floor, x: 28, points: [0.1, 0, 1] } },
     },
     {
@@ -21,11 +21,11 @@ export const motion: Motion = {
     },
     {
       name: 'hands by the ears',
-      seconds: 1.3,
+      seconds: 1.6,
       pause: 0.3,
       effort: 0,
       pose: { elbow: 142 },
-      place: { hand: { on: floor, x: 24, z: -67, points: 'forward' }, elbow: { x: 23 } },
+      place: { hand: { on: floor, x: 23, z: -63, points: 'forward' }, elbow: { x: 23 } },
     },
     {
       name: 'bridge',
@@ -37,8 +37,8 @@ export const motion: Motion = {
     {
       name: 'wheel',
       seconds: 2.6,
-      pose: { lowerFlex: -46, upperFlex: -44, hipFlex: -26, knee: 36, elbow: 6, shrug: 18, neckFlex: -34 },
-      place: { upperBack: 'free', head: 'free', shoulder: { z: -68 } },
+      pose: { lowerFlex: -41, upperFlex: -44, hipFlex: -18, hipTurn: 0, knee: 34, elbow: 0, shrug: 18, neckFlex: -34 },
+      place: { upperBack: 'free', head: 'free' },
     },
   ],
 };

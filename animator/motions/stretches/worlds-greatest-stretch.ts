@@ -4,7 +4,7 @@ const hips: Places = { pelvis: { x: 0, y: 46, z: 1 }, kneeL: { x: 29 } };
 const armPassing: Key = {
   name: 'arm passing',
   through: true,
-  seconds: 0.9,
+  seconds: 1.1,
   effort: 0.7,
   pose: {
     lean: 58,
@@ -14,6 +14,7 @@ const armPassing: Key = {
     lowerTwist: 6,
     upperTwist: 26,
     neckTwist: 15,
+    shoulderForwardL: 0,
     armRaiseL: 95,
     armPlaneL: 48,
     armTurnL: -20,
@@ -61,16 +62,25 @@ export const motion: Motion = {
       pause: 0.4,
       effort: 0.8,
       pose: {
-        lean: 62,
-        lowerFlex: 28,
+        lean: 68,
+        roll: 12,
+        lowerFlex: 26,
         upperFlex: 14,
         lowerTwist: -6,
-        upperTwist: -20,
+        upperTwist: -24,
+        shoulderForwardL: 18,
         elbowL: 100,
+        elbowR: 58,
         wristL: 0,
         pronateL: 90,
       },
-      place: { ...hips, handL: 'free', elbowL: { x: 13, z: 46 }, forearmL: { points: [-1, 0.1, 0.8] } },
+      place: {
+        ...hips,
+        kneeL: { x: 31 },
+        handL: 'free',
+        elbowL: { x: 15, y: 10, z: 48 },
+        forearmL: { points: [-1, 0.05, 0.8] },
+      },
     },
     armPassing,
     {
@@ -95,5 +105,5 @@ export const motion: Motion = {
     },
     { ...armPassing, seconds: 1 },
   ],
-  view: { around: 68, above: 14 },
+  view: { around: 60, above: 14 },
 };
