@@ -57,5 +57,5 @@ export const motion: Motion = {
       place: { fistR: behindTheBack(18), fistL: behindTheBack(-7) },
     },
   ],
-  view: { around: -134, above: 20 },
+  view: { around: -118, above: 13 },
 };

@@ -49,5 +49,5 @@ export const motion: Motion = {
       hands: 'cup',
     },
   ],
-  view: { around: -58, above: 18 },
+  view: { around: -44, above: 22 },
 };

@@ -75,5 +75,5 @@ export const motion: Motion = {
       },
     },
   ],
-  view: { around: -26, above: 28 },
+  view: { around: -44, above: 32 },
 };
