@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
@@ -26,6 +28,10 @@ export const test = base.extend({
 
   app: async ({ page }, run) => {
     const tab = (name) => page.getByRole('tab', { name, exact: true });
+    const pendingRequests = new Set();
+    page.on('request', (request) => pendingRequests.add(request));
+    page.on('requestfinished', (request) => pendingRequests.delete(request));
+    page.on('requestfailed', (request) => pendingRequests.delete(request));
     await run({
       /** Opens Body, past the health notice. `tables` are stored first, and a reload keeps what has changed since. */
       async open({ ad = 'reward', tables = {} } = {}) {
@@ -58,6 +64,14 @@ export const test = base.extend({
       /** The screen that is showing, without those hidden in other tabs or below it. */
       screen: page.getByRole('main'),
       storedTable: (table) => page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.data, userKey(table)),
+      /** Disconnects the network. As on a phone, the app's own files still load from the disk. */
+      async goOffline() {
+        await page.route('**/assets/**', (route) =>
+          route.fulfill({ path: path.join('dist/dev', decodeURIComponent(new URL(route.request().url()).pathname)) }),
+        );
+        await expect.poll(() => pendingRequests.size).toBe(0);
+        await page.context().setOffline(true);
+      },
       /** Sends the app to the background, or brings it back. */
       setInBackground: (hidden) =>
         page.evaluate(

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -15,9 +17,9 @@ const SIDES = [
 
 export function BodyScreen({ navigation }: ScreenProps<'Home'>) {
   const turntable = useTurntable();
-  const { muscleId, choose, cancelOpening } = useMuscleChoice((id) =>
-    navigation.navigate('ExerciseList', { muscleId: id }),
-  );
+  const { muscleId, choose, cancelOpening } = useMuscleChoice();
+  const { turnTo } = turntable;
+  const chooseFromList = useCallback((id: string) => choose(id, turnTo(bestFrameFor(id).angleDeg)), [choose, turnTo]);
 
   return (
     <Screen
@@ -37,7 +39,7 @@ export function BodyScreen({ navigation }: ScreenProps<'Home'>) {
       }
     >
       <BodyStage turntable={turntable} muscleId={muscleId} onTapMuscle={choose} onDragStart={cancelOpening} />
-      <MuscleList muscleId={muscleId} onChoose={(id) => choose(id, turntable.turnTo(bestFrameFor(id).angleDeg))} />
+      <MuscleList muscleId={muscleId} onChoose={chooseFromList} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -13,14 +13,20 @@ const NARROWEST = 124;
 const WIDEST = 200;
 const ROOM_ABOVE = 180;
 
-function MuscleRow({ muscle, chosen, onPress }: { muscle: Muscle; chosen: boolean; onPress: () => void }) {
+interface MuscleRowProps {
+  muscle: Muscle;
+  chosen: boolean;
+  onChoose: (muscleId: string) => void;
+}
+
+const MuscleRow = memo(function MuscleRow({ muscle, chosen, onChoose }: MuscleRowProps) {
   const isPart = muscle.parentId !== null;
   return (
     <Pressable
       role="button"
       aria-current={chosen}
       accessibilityState={{ selected: chosen }}
-      onPress={onPress}
+      onPress={() => onChoose(muscle.id)}
       className={classes('min-h-11 flex-row pl-3 pr-1 active:bg-raised', chosen && 'bg-primaryMuscle/15')}
     >
       {chosen && <View className="absolute inset-y-0 left-0 w-[3px] bg-primaryMuscle" />}
@@ -38,7 +44,7 @@ function MuscleRow({ muscle, chosen, onPress }: { muscle: Muscle; chosen: boolea
       </Text>
     </Pressable>
   );
-}
+});
 
 /** Shows that the list goes on below its edge. */
 function Fade() {
@@ -57,14 +63,26 @@ function Fade() {
   );
 }
 
+interface MuscleListProps {
+  muscleId?: string;
+  onChoose: (muscleId: string) => void;
+}
+
 /** Every muscle by name, in a column that leaves the figure as much room as it can. */
-export function MuscleList({ muscleId, onChoose }: { muscleId?: string; onChoose: (muscleId: string) => void }) {
+export const MuscleList = memo(function MuscleList({ muscleId, onChoose }: MuscleListProps) {
   const window = useWindowDimensions();
   const width = Math.min(Math.max(NARROWEST * window.fontScale, window.width * 0.28), window.width * 0.48, WIDEST);
   const animated = !useReducedMotion();
   const list = useRef<ScrollView>(null);
   const listHeight = useRef(0);
   const pressedId = useRef<string>(undefined);
+  const chooseMuscle = useCallback(
+    (id: string) => {
+      pressedId.current = id;
+      onChoose(id);
+    },
+    [onChoose],
+  );
 
   // A muscle tapped on the body is brought into view here, so that its name is seen.
   useEffect(() => {
@@ -86,18 +104,10 @@ export function MuscleList({ muscleId, onChoose }: { muscleId?: string; onChoose
         }}
       >
         {content.muscles.all.map((muscle) => (
-          <MuscleRow
-            key={muscle.id}
-            muscle={muscle}
-            chosen={muscle.id === muscleId}
-            onPress={() => {
-              pressedId.current = muscle.id;
-              onChoose(muscle.id);
-            }}
-          />
+          <MuscleRow key={muscle.id} muscle={muscle} chosen={muscle.id === muscleId} onChoose={chooseMuscle} />
         ))}
       </ScrollView>
       <Fade />
     </View>
   );
-}
+});

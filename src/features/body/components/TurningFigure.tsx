@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
@@ -13,6 +13,7 @@ import { colours } from '@/lib/theme';
 
 import { BODY_ASPECT, BODY_VIEW_BOX, frames, outlineOf } from '../frames';
 import { frameAt, nearestLoaded } from '../turning';
+import { FrameImages } from './FrameImages';
 import { FrameStrip } from './FrameStrip';
 import { FULL_LIGHT } from './LitFrame';
 
@@ -43,20 +44,15 @@ interface TurningFigureProps {
 
 /** The body at an angle, with a highlight that turns with it. */
 export function TurningFigure({ angleDeg, restFrame, muscleId, height }: TurningFigureProps) {
-  const drawn = useRef(new Set<number>());
   const loaded = useSharedValue<boolean[]>([]);
   const shownFrame = useDerivedValue(() => nearestLoaded(frameAt(angleDeg.get()), loaded.get()));
-  const markLoaded = useCallback(
-    (frame: number) => {
-      drawn.current.add(frame);
-      loaded.set(frames.map((_, index) => drawn.current.has(index)));
-    },
-    [loaded],
-  );
+  const setLoaded = useCallback((isLoaded: boolean[]) => loaded.set(isLoaded), [loaded]);
 
   return (
     <View aria-hidden className="pointer-events-none" style={{ width: height * BODY_ASPECT, height }}>
-      <FrameStrip shownFrame={shownFrame} restFrame={restFrame} height={height} onDrawn={markLoaded} />
+      <FrameStrip shownFrame={shownFrame} height={height}>
+        <FrameImages restFrame={restFrame} height={height} onLoadedChange={setLoaded} />
+      </FrameStrip>
       {muscleId !== undefined && <Highlight key={muscleId} muscleId={muscleId} shownFrame={shownFrame} />}
     </View>
   );

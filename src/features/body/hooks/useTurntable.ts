@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { cancelAnimation, Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -14,13 +14,16 @@ export function useTurntable() {
   const reducedMotion = useReducedMotion();
 
   /** Turns the short way to a view, and says how many milliseconds that will take. */
-  function turnTo(viewDeg: number) {
-    const toDeg = nearestTurn(angleDeg.get(), viewDeg);
-    const duration = reducedMotion ? 0 : HALF_TURN_MS * Math.sqrt(Math.abs(toDeg - angleDeg.get()) / 180);
-    angleDeg.set(withTiming(toDeg, { duration }));
-    setRestFrame(frameAt(toDeg));
-    return duration;
-  }
+  const turnTo = useCallback(
+    (viewDeg: number) => {
+      const toDeg = nearestTurn(angleDeg.get(), viewDeg);
+      const duration = reducedMotion ? 0 : HALF_TURN_MS * Math.sqrt(Math.abs(toDeg - angleDeg.get()) / 180);
+      angleDeg.set(withTiming(toDeg, { duration }));
+      setRestFrame(frameAt(toDeg));
+      return duration;
+    },
+    [angleDeg, reducedMotion],
+  );
 
   /** Stops the body under a finger. */
   function hold() {
