@@ -17,3 +17,15 @@ test('1. Notice before content', async ({ page, app }) => {
   await expect(bodyTab).toBeVisible();
   await expect(notice).toHaveCount(0);
 });
+
+test('the body that loads behind the notice cannot be seen or focused', async ({ page, app }) => {
+  await page.goto('/');
+  const bodyImage = page.locator('[role=slider] img').first();
+  await expect(bodyImage).toBeAttached();
+
+  await expect(bodyImage).toBeHidden();
+  await app.button('I understand').press('Shift+Tab');
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[role=tab]:focus')).toHaveCount(0);
+  await app.expectAccessible();
+});

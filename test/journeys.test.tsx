@@ -34,6 +34,13 @@ test('the notice comes first, and only once', async () => {
   expect(screen.getByRole('tab', { name: 'Body' })).toBeSelected();
 });
 
+test('screen readers cannot reach the tabs that load behind the notice', async () => {
+  await launch();
+  await wait(1000);
+  expect(screen.getAllByRole('tab', { includeHiddenElements: true })).toHaveLength(5);
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
 test('a muscle leads through its filtered exercises to a video that leaves the music playing', async () => {
   await launchPastNotice();
   await press('Upper chest');

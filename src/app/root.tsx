@@ -9,14 +9,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { OverlayHost } from '@/components/ui/overlay';
 import { ToastHost } from '@/components/ui/toast';
-import { usePref } from '@/db/user-store';
 import { withConsent } from '@/features/ads/consent';
 import { colours } from '@/lib/theme';
 import { ServicesContext, type Services } from '@/services/context';
 
-import { RootNavigator } from './navigation/root-navigator';
+import { NoticeGate } from './notice-gate';
 import { FailureScreen } from './screens/failure';
-import { FirstLaunchScreen } from './screens/first-launch';
 import { useLaunch } from './use-launch';
 import { useStorageCare } from './use-storage-care';
 
@@ -40,5 +38,5 @@ export function Root({ services }: { services: Services }) {
 
 function LoadedApp() {
   useStorageCare();
-  return usePref('healthNoticeAcceptedAt') ? <RootNavigator /> : <FirstLaunchScreen />;
+  return <NoticeGate />;
 }

@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
@@ -21,7 +22,7 @@ const theme: Theme = {
   colors: { ...DarkTheme.colors, background: colours.ground, card: colours.ground, primary: colours.lime },
 };
 
-export function RootNavigator() {
+export const RootNavigator = memo(function RootNavigator() {
   useMidnightRollover();
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
@@ -32,4 +33,4 @@ export function RootNavigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});
