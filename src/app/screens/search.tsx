@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { LiveRegion } from '@/components/ui/live-region';
 import { Screen } from '@/components/ui/screen';
@@ -11,7 +11,7 @@ import { counted } from '@/lib/words';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
   const matches = useMatches(query);
   const searched = query !== '';
   const resultCountLabel = searched ? counted(matches.length, 'result') : undefined;

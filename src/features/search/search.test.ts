@@ -75,6 +75,8 @@ test.each([
   ['lat pull down', 'exercise/lat-pulldown'],
   ['warrior 2', 'pose/warrior-two'],
   ['how to do a push up', 'exercise/push-up'],
+  ['how to do a dead lift', 'exercise/deadlift'],
+  ['bench p', 'exercise/bench-press'],
   ['bench pr', 'exercise/bench-press'],
   ['dumbell rwo', 'exercise/one-arm-dumbbell-row'],
 ])('"%s" finds %s in the first three', (text, id) => {

@@ -6,6 +6,7 @@ import { swapsOf, termsOf, wordsOf } from './words';
 /** An entry, with whichever of its names was found. */
 export type Match = Entry & { matchedName: string };
 
+const FIELDS = ['name', 'spellings', 'about'];
 const MOST_CHARACTERS = 200;
 const MOST_WORDS = 8;
 const FILLER = new Set(['a', 'an', 'and', 'do', 'for', 'how', 'in', 'my', 'of', 'on', 'the', 'to', 'with', 'workout']);
@@ -35,23 +36,28 @@ function documentsOf(entry: Entry) {
   });
 }
 
-/** The words as typed, then with each space in turn closed up: "dead lift" is also "deadlift". */
-function readingsOf(words: string[]): string[][] {
+/** Removes filler words, except a short last one, which may be the start of a longer word. */
+function removeFiller(words: string[]): string[] {
   const meaningful = words.filter(
     (word, index) => !FILLER.has(word) || (index === words.length - 1 && word.length < 4),
   );
+  return meaningful.length > 0 ? meaningful : words;
+}
+
+/** The words as typed, then with each space in turn closed up: "dead lift" is also "deadlift". */
+function readingsOf(words: string[]): string[][] {
   const closedUp = words
     .slice(1)
     .map((word, index) => [...words.slice(0, index), words[index] + word, ...words.slice(index + 2)]);
-  return [meaningful.length > 0 ? meaningful : words, ...closedUp];
+  return [words, ...closedUp].map(removeFiller);
 }
 
-/** A word matches what it means, or the start of a longer word. */
+/** A word matches what it means, or the start of a longer word. One letter is a prefix only in the name field. */
 const asTyped = (word: string): Query => ({
   combineWith: 'OR',
   queries: [
     { combineWith: 'AND', queries: termsOf(word) },
-    { prefix: true, queries: [word] },
+    { prefix: true, fields: word.length === 1 ? ['name'] : FIELDS, queries: [word] },
   ],
 });
 
@@ -68,7 +74,7 @@ const mistyped = (word: string): Query => ({
 export function createSearch(entries: readonly Entry[]): (text: string) => Match[] {
   const documents = entries.flatMap(documentsOf).map((document, id) => ({ ...document, id }));
   const index = new MiniSearch({
-    fields: ['name', 'spellings', 'about'],
+    fields: FIELDS,
     tokenize: (terms) => terms.split(' '),
     searchOptions: {
       boost: { name: 4, spellings: 0.5, about: 1 },

@@ -4,14 +4,16 @@ import { listEntries } from '../entries';
 import { createSearch, type Match } from '../search';
 import { STARTER_IDS } from '../suggestions';
 
+const ENTRIES = listEntries();
+
 let search: ReturnType<typeof createSearch> | undefined;
 
-const catalogueSearch = () => (search ??= createSearch(listEntries()));
+const catalogueSearch = () => (search ??= createSearch(ENTRIES));
 
-const starters = (): Match[] =>
-  listEntries()
-    .filter(({ id }) => STARTER_IDS.includes(id))
-    .map((entry) => ({ ...entry, matchedName: entry.name }));
+const STARTER_MATCHES: Match[] = ENTRIES.filter(({ id }) => STARTER_IDS.includes(id)).map((entry) => ({
+  ...entry,
+  matchedName: entry.name,
+}));
 
 /** What matches some text. The index is built just after Search first opens, so start-up does not pay for it. */
 export function useMatches(text: string): Match[] {
@@ -19,5 +21,5 @@ export function useMatches(text: string): Match[] {
     const building = setTimeout(catalogueSearch);
     return () => clearTimeout(building);
   }, []);
-  return useMemo(() => (text === '' ? starters() : catalogueSearch()(text)), [text]);
+  return useMemo(() => (text === '' ? STARTER_MATCHES : catalogueSearch()(text)), [text]);
 }
