@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ComponentPropsWithRef } from 'react';
+import { memo, type ComponentPropsWithRef } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { classes } from '@/lib/classes';
@@ -23,9 +23,9 @@ const typeScale = cva('', {
 
 export type TextProps = ComponentPropsWithRef<typeof NativeText> & VariantProps<typeof typeScale>;
 
-export function Text({ variant, className, ...props }: TextProps) {
+export const Text = memo(function Text({ variant, className, ...props }: TextProps) {
   return <NativeText className={classes(typeScale({ variant }), className)} {...props} />;
-}
+});
 
 /** Text that screen readers can jump to. Level 1 names the screen; level 2 names a section. */
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 }) {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,12 +9,19 @@ import { Screen } from '@/components/ui/screen';
 import { Heading, Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import { useAppNavigation } from '@/lib/routes';
+import { useDelayElapsed } from '@/lib/use-delay-elapsed';
 import { capitalise } from '@/lib/words';
 
 /** The bar fills in as the video's controls reach it. */
 const BAR_AND_CONTROLS = 124;
+/** Ends with the push transition, before the user can scroll. */
+const OFF_SCREEN_DELAY_MS = 350;
 
 const styles = StyleSheet.create({ passTouches: { pointerEvents: 'box-none' } });
+
+function DeferredSections({ children }: { children: ReactNode }) {
+  return useDelayElapsed(OFF_SCREEN_DELAY_MS) && children;
+}
 
 export interface Fact {
   icon: IconName;
@@ -27,13 +34,15 @@ interface DetailPageProps {
   subtitle?: string;
   facts: readonly Fact[];
   children: ReactNode;
+  /** The sections after `children`. They start below the viewport, so they mount after the video has started. */
+  offScreenSections: ReactNode;
 }
 
 /** A page that opens with its video from edge to edge. Its title moves into a bar once the video has scrolled away. */
-export function DetailPage({ video, title, subtitle, facts, children }: DetailPageProps) {
+export function DetailPage({ video, title, subtitle, facts, children, offScreenSections }: DetailPageProps) {
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
-  const [videoHeight, setVideoHeight] = useState(Infinity);
+  const videoHeight = useRef(Infinity);
   const [pastVideo, setPastVideo] = useState(false);
 
   return (
@@ -55,9 +64,16 @@ export function DetailPage({ video, title, subtitle, facts, children }: DetailPa
       <ScrollView
         tabIndex={Platform.select({ web: 0 })}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setPastVideo(nativeEvent.contentOffset.y > videoHeight - BAR_AND_CONTROLS)}
+        onScroll={({ nativeEvent }) =>
+          setPastVideo(nativeEvent.contentOffset.y > videoHeight.current - BAR_AND_CONTROLS)
+        }
       >
-        <View className="bg-stage" onLayout={({ nativeEvent }) => setVideoHeight(nativeEvent.layout.height)}>
+        <View
+          className="bg-stage"
+          onLayout={({ nativeEvent }) => {
+            videoHeight.current = nativeEvent.layout.height;
+          }}
+        >
           {video}
         </View>
         <View className="w-full max-w-reading gap-7 self-center px-4 pb-10 pt-5">
@@ -71,6 +87,7 @@ export function DetailPage({ video, title, subtitle, facts, children }: DetailPa
             </View>
           </View>
           {children}
+          <DeferredSections>{offScreenSections}</DeferredSections>
         </View>
       </ScrollView>
     </Screen>

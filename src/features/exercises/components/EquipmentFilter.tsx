@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -18,7 +19,14 @@ const DRAWINGS: Record<Equipment, string> = {
   bodyweight: 'M14 4a2 2 0 1 1-4 0 2 2 0 0 1 4 0M5 9h14M12 9v5l-4 8M12 14l4 8',
 };
 
-function EquipmentChip({ kind, chosen, onPress }: { kind: Equipment; chosen: boolean; onPress: () => void }) {
+interface EquipmentChipProps {
+  kind: Equipment;
+  chosen: boolean;
+  onToggle: (kind: Equipment) => void;
+}
+
+const EquipmentChip = memo(function EquipmentChip({ kind, chosen, onToggle }: EquipmentChipProps) {
+  const onPress = () => onToggle(kind);
   return (
     <Pressable
       role="checkbox"
@@ -51,21 +59,19 @@ function EquipmentChip({ kind, chosen, onPress }: { kind: Equipment; chosen: boo
       )}
     </Pressable>
   );
-}
+});
 
 interface EquipmentFilterProps {
   chosen: readonly Equipment[];
-  onChange: (chosen: Equipment[]) => void;
+  onToggle: (kind: Equipment) => void;
 }
 
 /** Five chips that fit one row of the smallest phone and keep their places when chosen. */
-export function EquipmentFilter({ chosen, onChange }: EquipmentFilterProps) {
-  const toggle = (kind: Equipment) =>
-    onChange(chosen.includes(kind) ? chosen.filter((other) => other !== kind) : [...chosen, kind]);
+export function EquipmentFilter({ chosen, onToggle }: EquipmentFilterProps) {
   return (
     <View role="group" aria-label="Equipment" className="max-w-[480px] flex-row flex-wrap gap-1">
       {EQUIPMENT.map((kind) => (
-        <EquipmentChip key={kind} kind={kind} chosen={chosen.includes(kind)} onPress={() => toggle(kind)} />
+        <EquipmentChip key={kind} kind={kind} chosen={chosen.includes(kind)} onToggle={onToggle} />
       ))}
     </View>
   );

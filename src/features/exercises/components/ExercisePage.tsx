@@ -24,6 +24,22 @@ export function ExercisePage({ exercise }: { exercise: Exercise }) {
         { icon: exercise.equipment === 'bodyweight' ? 'body' : 'barbell', label: exercise.equipment },
         { icon: 'cellular', label: exercise.level },
       ]}
+      offScreenSections={
+        <>
+          {' '}
+          <Section title="Breathing">
+            <Pointer icon="swap-vertical">{exercise.breathing}</Pointer>
+          </Section>
+          <Section title="Common mistakes">
+            {exercise.mistakes.map(({ fault, cure }) => (
+              <Pointer key={fault} icon="close-circle-outline" title={fault}>
+                {cure}
+              </Pointer>
+            ))}
+          </Section>
+          <MusclesSection primaryIds={muscleIds('primary')} secondaryIds={muscleIds('secondary')} />
+        </>
+      }
     >
       {exercise.alsoNeeds.length > 0 && (
         <Section title="You also need">
@@ -33,17 +49,6 @@ export function ExercisePage({ exercise }: { exercise: Exercise }) {
       <Section title="How to do it">
         <NumberedSteps steps={exercise.steps} />
       </Section>
-      <Section title="Breathing">
-        <Pointer icon="swap-vertical">{exercise.breathing}</Pointer>
-      </Section>
-      <Section title="Common mistakes">
-        {exercise.mistakes.map(({ fault, cure }) => (
-          <Pointer key={fault} icon="close-circle-outline" title={fault}>
-            {cure}
-          </Pointer>
-        ))}
-      </Section>
-      <MusclesSection primaryIds={muscleIds('primary')} secondaryIds={muscleIds('secondary')} />
     </DetailPage>
   );
 }

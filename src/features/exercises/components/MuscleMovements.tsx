@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { ColumnList, FILTERED_DRAW_DISTANCE } from '@/components/ui/column-list';
@@ -7,6 +7,7 @@ import { LiveRegion } from '@/components/ui/live-region';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { Equipment } from '@/data/schema';
+import { toggleItem } from '@/lib/toggle-item';
 import { useAppNavigation } from '@/lib/routes';
 import { counted } from '@/lib/words';
 
@@ -23,6 +24,19 @@ const VIEWS = [
 
 const ONE_OF = { exercises: 'exercise', stretches: 'stretch', poses: 'pose' } as const;
 
+type MovementView = keyof typeof ONE_OF;
+
+function listItems(view: MovementView, muscleId: string, equipment: readonly Equipment[]): WorkingItem[] {
+  switch (view) {
+    case 'exercises':
+      return exercisesFor(muscleId, equipment).map((exercise) => ({ ...exercise, fact: exercise.equipment }));
+    case 'stretches':
+      return stretchesFor(muscleId).map((stretch) => ({ ...stretch, fact: stretch.position }));
+    case 'poses':
+      return posesFor(muscleId).map((pose) => ({ ...pose, fact: pose.level }));
+  }
+}
+
 interface MuscleMovementsProps {
   muscleId: string;
   onMuscleChange: (muscleId: string) => void;
@@ -31,32 +45,21 @@ interface MuscleMovementsProps {
 /** All that works a muscle: its exercises first, by equipment, and its stretches and poses as further views. */
 export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsProps) {
   const { navigate } = useAppNavigation();
-  const [view, setView] = useState<keyof typeof ONE_OF>('exercises');
+  const [view, setView] = useState<MovementView>('exercises');
   const [equipment, setEquipment] = useState<Equipment[]>([]);
 
-  function listItems(): WorkingItem[] {
-    switch (view) {
-      case 'exercises':
-        return exercisesFor(muscleId, equipment).map((exercise) => ({
-          ...exercise,
-          fact: exercise.equipment,
-          open: () => navigate('ExerciseDetail', { exerciseId: exercise.id }),
-        }));
-      case 'stretches':
-        return stretchesFor(muscleId).map((stretch) => ({
-          ...stretch,
-          fact: stretch.position,
-          open: () => navigate('StretchDetail', { stretchId: stretch.id }),
-        }));
-      case 'poses':
-        return posesFor(muscleId).map((pose) => ({
-          ...pose,
-          fact: pose.level,
-          open: () => navigate('PoseDetail', { poseId: pose.id }),
-        }));
-    }
-  }
-  const items = listItems();
+  const openMovement = useCallback(
+    (id: string) => {
+      if (view === 'exercises') navigate('ExerciseDetail', { exerciseId: id });
+      else if (view === 'stretches') navigate('StretchDetail', { stretchId: id });
+      else navigate('PoseDetail', { poseId: id });
+    },
+    [navigate, view],
+  );
+
+  const toggleEquipment = useCallback((kind: Equipment) => setEquipment((kinds) => toggleItem(kinds, kind)), []);
+
+  const items = listItems(view, muscleId, equipment);
   const itemCountLabel = counted(items.length, ONE_OF[view], view);
   const clearFilter = () => setEquipment([]);
 
@@ -72,12 +75,12 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
       <ColumnList
         key={view}
         data={items}
-        renderItem={(item) => <WorkingRow item={item} />}
+        renderItem={(item) => <WorkingRow {...item} onOpen={openMovement} />}
         drawDistance={FILTERED_DRAW_DISTANCE}
         ListHeaderComponent={
           <View className="gap-2 px-2 pt-1">
             <PartPicker muscleId={muscleId} onChange={onMuscleChange} />
-            {view === 'exercises' && <EquipmentFilter chosen={equipment} onChange={setEquipment} />}
+            {view === 'exercises' && <EquipmentFilter chosen={equipment} onToggle={toggleEquipment} />}
             <View className="-mt-1.5 min-h-11 flex-row items-center justify-between">
               <LiveRegion message={itemCountLabel}>
                 <Text variant="fact">{itemCountLabel}</Text>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { pressOnSpace } from '@/components/ui/press-on-space';
@@ -6,8 +7,13 @@ import { MuscleThumbnail } from '@/features/body/components/MuscleThumbnail';
 import { familyOf } from '@/features/body/muscles';
 import { classes } from '@/lib/classes';
 
+interface PartPickerProps {
+  muscleId: string;
+  onChange: (muscleId: string) => void;
+}
+
 /** The whole of a divided muscle and each of its parts, which are small targets on the body. */
-export function PartPicker({ muscleId, onChange }: { muscleId: string; onChange: (muscleId: string) => void }) {
+export const PartPicker = memo(function PartPicker({ muscleId, onChange }: PartPickerProps) {
   const family = familyOf(muscleId);
   if (family.length === 0) return null;
   return (
@@ -45,4 +51,4 @@ export function PartPicker({ muscleId, onChange }: { muscleId: string; onChange:
       })}
     </View>
   );
-}
+});

@@ -32,6 +32,13 @@ export function PositionPage({ movement, title, subtitle, fact, children }: Posi
       title={title}
       subtitle={subtitle}
       facts={[fact, { icon: 'timer', label: `${defaultSec} sec${sided ? ' each side' : ''}` }]}
+      offScreenSections={
+        <>
+          {' '}
+          {children}
+          <MusclesSection primaryIds={movement.muscleIds} secondaryIds={movement.secondaryMuscleIds} />
+        </>
+      }
     >
       {safetyNote !== null && <WarningBox>{safetyNote}</WarningBox>}
       {props.length > 0 && (
@@ -43,8 +50,6 @@ export function PositionPage({ movement, title, subtitle, fact, children }: Posi
         {sideNote !== null && <Pointer icon="swap-horizontal">{sideNote.replaceAll('{side}', side)}</Pointer>}
         <NumberedSteps steps={steps} />
       </Section>
-      {children}
-      <MusclesSection primaryIds={movement.muscleIds} secondaryIds={movement.secondaryMuscleIds} />
     </DetailPage>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
@@ -15,17 +16,20 @@ export interface WorkingItem {
   role: Role;
   /** Its equipment, position or level. */
   fact: string;
-  open: () => void;
+}
+
+interface WorkingRowProps extends WorkingItem {
+  onOpen: (id: string) => void;
 }
 
 /** An exercise, stretch or pose, with the part that the chosen muscle plays in it. */
-export function WorkingRow({ item: { name, videoAsset, role, fact, open } }: { item: WorkingItem }) {
+export const WorkingRow = memo(function WorkingRow({ id, name, videoAsset, role, fact, onOpen }: WorkingRowProps) {
   return (
     <ListRow
       title={name}
       aria-label={`${name}, ${capitalise(fact)}, ${capitalise(role)}`}
       thumbnail={mediaFor(videoAsset).thumbnail}
-      onPress={open}
+      onPress={() => onOpen(id)}
       className="grow"
     >
       <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2">
@@ -34,4 +38,4 @@ export function WorkingRow({ item: { name, videoAsset, role, fact, open } }: { i
       </View>
     </ListRow>
   );
-}
+});
