@@ -12,6 +12,7 @@ export interface Picture {
   loop: boolean;
   mirrored: boolean;
   paused: boolean;
+  rate: number;
   seek?: Session['seek'];
 }
 
@@ -26,13 +27,14 @@ function clipsOf(run: Run): Pick<Picture, 'clip' | 'entry' | 'exit' | 'loop'> {
 }
 
 /** What the video should show. Clips show the left side, except a flow's, in which the figure really changes side. */
-export function pictureOf({ run, seek }: Session): Picture {
+export function pictureOf({ run, seek, playbackRate }: Session): Picture {
   const { side, marker } = currentStep(run);
   const stage = stageOf(run);
   return {
     ...clipsOf(run),
     mirrored: side === 'right' && !marker,
     paused: !isPlaying(run) || (stage === 'lead-in' && isPacedByVideo(run)),
+    rate: isPacedByVideo(run) ? playbackRate : 1,
     seek: stage === 'exit' ? undefined : seek,
   };
 }

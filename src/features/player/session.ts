@@ -3,10 +3,14 @@ import type { Timeline } from '@/features/routines/timeline';
 
 import { currentStep, isPlaying, reduceRun, startRun, workElapsedMs, type Run, type RunAction } from './run';
 
+export const TICK_MS = 100;
 /** How long the run waits for a video that has stopped before the clock takes over. */
-const PATIENCE_MS = 1000;
+const STALL_TIMEOUT_MS = 1000;
 /** A video further out than this is moved to the run, rather than followed. */
 const OUT_OF_STEP_MS = 700;
+/** Above this `lagMs`, the video plays at `CATCH_UP_RATE` until `lagMs` is 0. */
+const MAX_LAG_MS = 50;
+const CATCH_UP_RATE = 1.05;
 
 /** A run, tied to a monotonic clock and to its video. */
 export interface Session {
@@ -15,6 +19,10 @@ export interface Session {
   clockMs: number;
   /** Whether playback, rather than the clock, is moving the run. */
   following: boolean;
+  /** How far the run is behind the clock because its video started late, paused between loops or stalled. */
+  lagMs: number;
+  /** The rate of a video that sets the pace. */
+  playbackRate: number;
   /** The last place that the video was sent to. */
   seek: { id: number; toSec: number; clockMs: number };
 }
@@ -37,11 +45,17 @@ export function videoPositionMs(run: Run): number {
 const canFollow = (run: Run) => isPlaying(run) && isPacedByVideo(run) && workElapsedMs(run) >= 0;
 
 export function startSession(timeline: Timeline, clockMs: number): Session {
-  return { run: startRun(timeline), clockMs, following: false, seek: { id: 1, toSec: 0, clockMs } };
+  const seek = { id: 1, toSec: 0, clockMs };
+  return { run: startRun(timeline), clockMs, following: false, lagMs: 0, playbackRate: 1, seek };
 }
 
 function withSeek(session: Session, clockMs: number): Session {
   return { ...session, seek: { id: session.seek.id + 1, toSec: videoPositionMs(session.run) / 1000, clockMs } };
+}
+
+function setLag(session: Session, lagMs: number): Session {
+  const thresholdMs = session.playbackRate === CATCH_UP_RATE ? 0 : MAX_LAG_MS;
+  return { ...session, lagMs, playbackRate: lagMs > thresholdMs ? CATCH_UP_RATE : 1 };
 }
 
 function advance(session: Session, ms: number, clockMs: number, byPlayback: boolean): Session {
@@ -57,21 +71,31 @@ function follow(session: Session, videoMs: number, clockMs: number): Session {
   const loopMs = roundMs(currentStep(session.run).item.movement);
   const gapMs = videoMs - videoPositionMs(session.run);
   const aheadMs = loopMs ? gapMs - Math.round(gapMs / loopMs) * loopMs : gapMs;
+  const sinceMs = clockMs - session.clockMs;
 
-  if (aheadMs < -OUT_OF_STEP_MS || aheadMs > clockMs - session.clockMs + OUT_OF_STEP_MS) {
-    return clockMs - session.seek.clockMs < PATIENCE_MS ? session : withSeek(session, clockMs);
+  if (aheadMs < -OUT_OF_STEP_MS || aheadMs > sinceMs + OUT_OF_STEP_MS) {
+    return clockMs - session.seek.clockMs < STALL_TIMEOUT_MS ? session : withSeek(session, clockMs);
   }
-  return aheadMs > 0 ? advance(session, aheadMs, clockMs, true) : { ...session, following: true };
+  if (aheadMs <= 0) return { ...session, following: true };
+  return setLag(advance(session, aheadMs, clockMs, true), session.lagMs + sinceMs - aheadMs);
 }
 
 export function reduceSession(session: Session, event: SessionEvent, clockMs: number): Session {
   if (event.type === 'playback') return follow(session, event.videoMs, clockMs);
 
   const sinceMs = clockMs - session.clockMs;
-  const isWaiting = session.following && sinceMs < PATIENCE_MS;
+  const isWaiting = session.following && sinceMs < STALL_TIMEOUT_MS;
   const current = isWaiting ? session : advance(session, sinceMs, clockMs, false);
   if (event.type === 'tick') return current;
 
   const acted = { ...current, run: reduceRun(current.run, event), clockMs, following: false };
-  return acted.run.visit === current.run.visit ? acted : withSeek(acted, clockMs);
+  if (acted.run.visit !== current.run.visit) return withSeek(setLag(acted, 0), clockMs);
+  // The time since the last playback event counts as lag until the next one reports it.
+  return { ...acted, lagMs: current.lagMs + clockMs - current.clockMs };
+}
+
+/** The time from `clockMs` until the step's elapsed time is the next multiple of `TICK_MS`. */
+export function getTickDelayMs(session: Session, clockMs: number): number {
+  const elapsedMs = session.run.elapsedMs + clockMs - session.clockMs;
+  return Math.ceil(TICK_MS - (elapsedMs % TICK_MS));
 }

@@ -6,7 +6,8 @@ import { Text } from '@/components/ui/text';
 import { colours } from '@/lib/theme';
 import { counted } from '@/lib/words';
 
-import { useRun, useRunMotion } from '../hooks/useRun';
+import { useRun } from '../hooks/useRun';
+import { useRunMotion } from '../hooks/useRunMotion';
 import { countdownOf, stageOf } from '../moment';
 import { isPlaying, type Run } from '../run';
 import type { SessionStore } from '../session-store';

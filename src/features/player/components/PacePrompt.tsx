@@ -6,7 +6,8 @@ import { Heading, Text } from '@/components/ui/text';
 import { colours } from '@/lib/theme';
 
 import { usePlayerSizes } from '../hooks/usePlayerSizes';
-import { useRun, useRunMotion } from '../hooks/useRun';
+import { useRun } from '../hooks/useRun';
+import { useRunMotion } from '../hooks/useRunMotion';
 import { breathCount, breathFullness, breathOf } from '../moment';
 import type { Run } from '../run';
 import type { SessionStore } from '../session-store';

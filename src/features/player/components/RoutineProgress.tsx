@@ -5,7 +5,8 @@ import { classes } from '@/lib/classes';
 import { colours } from '@/lib/theme';
 
 import { formatItemPosition } from '../guidance';
-import { useRun, useRunMotion } from '../hooks/useRun';
+import { useRun } from '../hooks/useRun';
+import { useRunMotion } from '../hooks/useRunMotion';
 import { itemProgress } from '../moment';
 import { currentStep } from '../run';
 import type { SessionStore } from '../session-store';

@@ -7,7 +7,7 @@ import { useTimeline } from '@/features/routines/hooks/useTimeline';
 
 import { isPlaying } from '../run';
 import { createSessionStore } from '../session-store';
-import { TICK_MS, useRun } from './useRun';
+import { useRun } from './useRun';
 
 /** Starts a run and keeps it going, with the screen awake, for as long as the app is in front. */
 export function useSession(routine: Routine) {
@@ -21,9 +21,7 @@ export function useSession(routine: Routine) {
   useLayoutEffect(() => store.send({ type: 'retime', timeline }), [store, timeline]);
 
   useEffect(() => {
-    if (!playing) return;
-    const timer = setInterval(() => store.send({ type: 'tick' }), TICK_MS);
-    return () => clearInterval(timer);
+    if (playing) return store.startTicks();
   }, [store, playing]);
 
   useEffect(() => {
