@@ -1,3 +1,5 @@
+import type { Side } from './schema';
+
 /** What Metro gives for a bundled file. */
 export type BundledFile = number;
 
@@ -12,7 +14,7 @@ export interface Clip {
 export interface FlowCue {
   atSec: number;
   poseId: string;
-  side: 'left' | 'right' | null;
+  side: Side | null;
   breath: 'inhale' | 'exhale';
 }
 

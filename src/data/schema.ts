@@ -3,6 +3,7 @@ import * as v from 'valibot';
 export const EQUIPMENT = ['barbell', 'dumbbell', 'machine', 'cable', 'bodyweight'] as const;
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export const PROPS = ['mat', 'wall', 'doorway', 'chair', 'strap', 'block', 'blanket'] as const;
+const SIDES = ['left', 'right'] as const;
 
 const id = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/));
 const text = v.pipe(v.string(), v.nonEmpty());
@@ -96,7 +97,7 @@ const routineItem = v.object({
   refId: id,
   seconds,
   /** Plays only this side of a sided movement, so that a sequence can run on the left and then on the right. */
-  side: v.optional(v.picklist(['left', 'right'])),
+  side: v.optional(v.picklist(SIDES)),
 });
 
 const routine = v.object({
@@ -145,3 +146,4 @@ export type Routine = v.InferOutput<typeof routine>;
 export type BodyFrame = v.InferOutput<typeof bodyFrame>;
 export type Equipment = (typeof EQUIPMENT)[number];
 export type Level = (typeof LEVELS)[number];
+export type Side = (typeof SIDES)[number];

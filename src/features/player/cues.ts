@@ -1,8 +1,11 @@
 import { exitMs } from '@/features/routines/movement';
+import { formatSide } from '@/features/routines/side';
+import { capitalise } from '@/lib/words';
 import type { ChimeName } from '@/services/chimes';
 
-import { BREATH_LABELS, instructionOf, SIDE_LABELS, stepTitle } from './guidance';
-import { breathOf, countdownOf, stageOf } from './moment';
+import { getBreath } from './breath';
+import { instructionOf, stepTitle } from './guidance';
+import { countdownOf, stageOf } from './moment';
 import { COUNTDOWN_MS, currentStep, pendingNotes, type Run } from './run';
 
 const SIDE_WARNING_SEC = 5;
@@ -20,7 +23,7 @@ function stepCue(run: Run): Cue {
   const { isSecondSide, marker } = currentStep(run);
   const title = stepTitle(currentStep(run));
   if (marker && stageOf(run) !== 'lead-in') {
-    return { chime: marker.breath, words: `${BREATH_LABELS[marker.breath]}. ${title}.`, tap: true };
+    return { chime: marker.breath, words: `${capitalise(marker.breath)}. ${title}.`, tap: true };
   }
   if (isSecondSide || stageOf(run) !== 'lead-in') return { chime: 'begin', words: `${title}.`, tap: true };
   return { chime: 'item', words: `${run.stepIndex === 0 ? 'First' : 'Next'}: ${title}.`, tap: true };
@@ -35,13 +38,13 @@ function arrivalCue(before: Run | undefined, run: Run): Cue | undefined {
   }
   const { side, isSecondSide } = currentStep(run);
   if (side && isSecondSide && before?.stepIndex === run.stepIndex - 1) {
-    return { chime: 'side', words: `Change sides. ${SIDE_LABELS[side]} side.`, tap: true };
+    return { chime: 'side', words: `Change sides. ${formatSide(side)}.`, tap: true };
   }
   return !before || isNewVisit || pendingNotes(before).length > 0 ? stepCue(run) : undefined;
 }
 
 function breathCue(before: Run, run: Run): Cue | undefined {
-  const [was, breath] = [breathOf(before), breathOf(run)];
+  const [was, breath] = [getBreath(before), getBreath(run)];
   if (!breath || (was?.phase === breath.phase && was.round === breath.round)) return undefined;
   return { chime: BREATH_CHIMES[breath.phase.kind], words: `${breath.phase.label}.` };
 }

@@ -1,13 +1,11 @@
 import { exitMs } from '@/features/routines/movement';
 import type { Step } from '@/features/routines/timeline';
+import { capitalise } from '@/lib/words';
 
 import { stageOf } from './moment';
 import { currentStep, workElapsedMs, type Run } from './run';
 
 const TIP_MS = 7000;
-
-export const SIDE_LABELS = { left: 'Left', right: 'Right' } as const;
-export const BREATH_LABELS = { inhale: 'Inhale', exhale: 'Exhale' } as const;
 
 export const stepTitle = ({ item, side }: Step) => (side ? `${item.movement.name}, ${side} side` : item.movement.name);
 
@@ -18,7 +16,7 @@ export const formatItemPosition = (run: Run) => `${currentStep(run).item.index +
 export function instructionOf(run: Run): string | undefined {
   const { marker, isSecondSide } = currentStep(run);
   const stage = stageOf(run);
-  if (stage === 'work') return marker && BREATH_LABELS[marker.breath];
+  if (stage === 'work') return marker && capitalise(marker.breath);
   if (stage === 'exit') return 'Come out slowly';
   if (isSecondSide) return 'Change sides';
   return stage === 'entry' ? 'Move in slowly' : 'Get ready';

@@ -7,7 +7,7 @@ const BACK_WINDOW_MS = 3000;
 export const COUNTDOWN_MS = 3000;
 
 /** Why the timer is stopped: the pause button, the app going to the background, or the question about leaving. */
-export type PauseReason = 'user' | 'away' | 'leaving';
+type PauseReason = 'user' | 'away' | 'leaving';
 
 export interface Run {
   timeline: Timeline;

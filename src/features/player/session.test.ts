@@ -1,5 +1,6 @@
 import { SAMPLE_CUES, sampleFlow, sampleTimeline } from '../../../test/support/sample-routines';
-import { breathOf, countdownOf } from './moment';
+import { getBreath } from './breath';
+import { countdownOf } from './moment';
 import { pictureOf } from './picture';
 import { reduceSession, startSession, videoPositionMs } from './session';
 
@@ -119,7 +120,7 @@ describe('breathing', () => {
   function widestGapMs(breathing, seconds) {
     let widest = 0;
     breathing.wait(seconds, ({ session, videoMs }) => {
-      const { phase, elapsedMs, round } = breathOf(session.run);
+      const { phase, elapsedMs, round } = getBreath(session.run);
       const promptMs = (round - 1) * 12_000 + { inhale: 0, hold: 4000, exhale: 6000 }[phase.kind] + elapsedMs;
       widest = Math.max(widest, Math.abs(promptMs - videoMs));
     });

@@ -1,5 +1,5 @@
 import type { Clip, FlowCue, Media } from '@/data/media-types';
-import type { Routine } from '@/data/schema';
+import type { Routine, Side } from '@/data/schema';
 import type { CustomTime } from '@/db/user-schema';
 
 import { clampSeconds, MIN_SEC, savedSeconds, STEP_SEC } from './custom-times';
@@ -8,8 +8,6 @@ import { entryMs, exitMs, findMovement, roundMs, toMs, type Movement, type Movem
 const TRANSITION_MS = 5000;
 /** The least time in a position between getting in and coming out. */
 const SHORTEST_HOLD_MS = 5000;
-
-export type Side = 'left' | 'right';
 
 /** One row of a routine. */
 export interface TimelineItem {

@@ -1,15 +1,13 @@
-import { Image } from 'expo-image';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import type { Routine } from '@/data/schema';
-import { movementFor } from '@/db/content';
-import { coverFor, mediaFor } from '@/db/media';
 import { FavouriteButton } from '@/features/favourites/components/FavouriteButton';
-import { colours } from '@/lib/theme';
+import { RoutineCover } from '@/features/routines/components/RoutineCover';
 
 import { useRoutineSummary } from '../hooks/useRoutineSummary';
+import { getItemThumbnail } from '../item-thumbnail';
 import { distinctItems } from '../routine-facts';
 import { AccessBadge } from './AccessBadge';
 
@@ -31,20 +29,12 @@ export function RoutineCard({ routine }: { routine: Routine }) {
         className="grow overflow-hidden rounded-card border border-line bg-surface active:opacity-80"
       >
         <View className="flex-row gap-0.5">
-          <Image
-            source={coverFor(routine.id)}
-            recyclingKey={routine.id}
-            accessibilityLabel=""
-            contentFit="contain"
-            // A close-up cover crops the figure at its bottom edge, which must meet the edge of the stage.
-            contentPosition="bottom"
-            style={{ flex: 1, height: 172, backgroundColor: colours.stage }}
-          />
+          <RoutineCover routineId={routine.id} style={{ flex: 1, height: 172 }} />
           {glimpse.length > 0 && (
             <View className="w-16 gap-0.5">
-              {glimpse.map((item, place) => (
-                <View key={place} className="grow items-center justify-center bg-stage">
-                  <Thumbnail source={mediaFor(movementFor(item).videoAsset).thumbnail} size={56} />
+              {glimpse.map((item, index) => (
+                <View key={index} className="grow items-center justify-center bg-stage">
+                  <Thumbnail source={getItemThumbnail(item)} size={56} />
                 </View>
               ))}
             </View>

@@ -5,27 +5,27 @@ import { LiveRegion } from '@/components/ui/live-region';
 import { Heading, Text } from '@/components/ui/text';
 import { colours } from '@/lib/theme';
 
+import { getBreathCount, getBreathFullness, getBreath } from '../breath';
 import { usePlayerSizes } from '../hooks/usePlayerSizes';
 import { useRun } from '../hooks/useRun';
 import { useRunMotion } from '../hooks/useRunMotion';
-import { breathCount, breathFullness, breathOf } from '../moment';
 import type { Run } from '../run';
 import type { SessionStore } from '../session-store';
 
 const EMPTY_SCALE = 0.56;
 
 function fullnessOf(run: Run) {
-  const breath = breathOf(run);
-  return breath ? breathFullness(breath) : 0;
+  const breath = getBreath(run);
+  return breath ? getBreathFullness(breath) : 0;
 }
 
 /** The phase of the breath, beside a disc that swells and sinks with it. */
 export function PacePrompt({ store, name }: { store: SessionStore; name: string }) {
   const sizes = usePlayerSizes();
   const prompt = useRun(store, (run) => {
-    const breath = breathOf(run);
+    const breath = getBreath(run);
     return (
-      breath && { label: breath.phase.label, count: breathCount(breath), round: breath.round, rounds: breath.rounds }
+      breath && { label: breath.phase.label, count: getBreathCount(breath), round: breath.round, rounds: breath.rounds }
     );
   });
   const fullness = useRunMotion(store, fullnessOf);

@@ -2,8 +2,9 @@ import { View } from 'react-native';
 
 import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
+import { capitalise } from '@/lib/words';
 
-import { instructionOf, SIDE_LABELS } from '../guidance';
+import { instructionOf } from '../guidance';
 import { usePlayerSizes } from '../hooks/usePlayerSizes';
 import { useRun } from '../hooks/useRun';
 import { currentStep } from '../run';
@@ -16,7 +17,7 @@ export function StageLabels({ store }: { store: SessionStore }) {
     side: currentStep(run).side,
     instruction: run.pause ? 'Paused' : instructionOf(run),
   }));
-  const sideLabel = side ? SIDE_LABELS[side] : undefined;
+  const sideLabel = side ? capitalise(side) : undefined;
 
   return (
     <View className="flex-row items-center">

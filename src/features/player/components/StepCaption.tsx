@@ -3,10 +3,10 @@ import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { LiveRegion } from '@/components/ui/live-region';
 import { Heading, Text } from '@/components/ui/text';
 
+import { getBreath } from '../breath';
 import { sideNoteOf, getCurrentTip } from '../guidance';
 import { usePlayerSizes } from '../hooks/usePlayerSizes';
 import { useRun } from '../hooks/useRun';
-import { breathOf } from '../moment';
 import { currentStep } from '../run';
 import type { SessionStore } from '../session-store';
 import { PacePrompt } from './PacePrompt';
@@ -21,7 +21,7 @@ export function StepCaption({ store }: { store: SessionStore }) {
       name: step.item.movement.name,
       subtitle: sideNoteOf(step) ?? step.item.movement.sanskritName,
       tip: getCurrentTip(run),
-      isBreathing: breathOf(run) !== undefined,
+      isBreathing: getBreath(run) !== undefined,
     };
   });
 

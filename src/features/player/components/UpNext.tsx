@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
+import { formatSide } from '@/features/routines/side';
 import type { Step } from '@/features/routines/timeline';
 
-import { SIDE_LABELS } from '../guidance';
-
 function titleOf({ item, side, isSecondSide }: Step) {
-  return side && isSecondSide ? `${SIDE_LABELS[side]} side` : item.movement.name;
+  return side && isSecondSide ? formatSide(side) : item.movement.name;
 }
 
 /** The step that follows, or the end of the routine. */

@@ -4,9 +4,10 @@ import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { classes } from '@/lib/classes';
-import { capitalise, counted } from '@/lib/words';
+import { counted } from '@/lib/words';
 
 import { roundMs, toMs } from '../movement';
+import { formatSide } from '../side';
 import { toWholeRounds, type TimelineItem } from '../timeline';
 import { Seconds } from './Seconds';
 import { TimeStepper } from './TimeStepper';
@@ -22,7 +23,7 @@ interface RoutineItemRowProps {
 function factOf({ movement, sides, seconds }: TimelineItem) {
   if (movement.phases) return counted(toWholeRounds(toMs(seconds), movement) / roundMs(movement), 'round');
   if (sides.length > 1) return 'Each side';
-  return sides[0] && `${capitalise(sides[0])} side`;
+  return sides[0] && formatSide(sides[0]);
 }
 
 export function RoutineItemRow({ item, onOpen, onAdjust }: RoutineItemRowProps) {

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
@@ -6,14 +5,12 @@ import { Icon } from '@/components/ui/icon';
 import { Heading, Text } from '@/components/ui/text';
 import { WarningBox } from '@/components/ui/warning-box';
 import { PROPS, type Routine } from '@/data/schema';
-import { coverFor } from '@/db/media';
-import { colours, RADIUS } from '@/lib/theme';
+import { RADIUS } from '@/lib/theme';
 import { capitalise } from '@/lib/words';
 
 import { formatClock } from '../duration';
 import type { Timeline } from '../timeline';
-
-const COVER_STYLE = { width: '100%', borderRadius: RADIUS, backgroundColor: colours.stage } as const;
+import { RoutineCover } from './RoutineCover';
 
 interface RoutineOverviewProps {
   routine: Routine;
@@ -30,13 +27,7 @@ export function RoutineOverview({ routine, timeline, contents }: RoutineOverview
 
   return (
     <View className="gap-3">
-      <Image
-        source={coverFor(routine.id)}
-        accessibilityLabel=""
-        contentFit="contain"
-        contentPosition="bottom"
-        style={[COVER_STYLE, { height: height * 0.26 }]}
-      />
+      <RoutineCover routineId={routine.id} style={{ width: '100%', height: height * 0.26, borderRadius: RADIUS }} />
       <Heading level={1} className="mt-1">
         {routine.title}
       </Heading>
