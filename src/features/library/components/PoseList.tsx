@@ -8,6 +8,7 @@ import { LEVELS, type Level } from '@/data/schema';
 import { content } from '@/db/content';
 import { mediaFor } from '@/db/media';
 import { useAppNavigation } from '@/lib/routes';
+import { toggleItem } from '@/lib/toggle-item';
 import { capitalise, compareNames } from '@/lib/words';
 
 /** Easiest first, then by name. No level chosen means all of them. */
@@ -19,8 +20,6 @@ const posesAt = (levels: Level[]) =>
 export function PoseList() {
   const navigation = useAppNavigation();
   const [levels, setLevels] = useState<Level[]>([]);
-  const toggle = (level: Level) =>
-    setLevels(levels.includes(level) ? levels.filter((other) => other !== level) : [...levels, level]);
 
   return (
     <>
@@ -31,7 +30,7 @@ export function PoseList() {
               key={level}
               label={capitalise(level)}
               selected={levels.includes(level)}
-              onPress={() => toggle(level)}
+              onPress={() => setLevels(toggleItem(levels, level))}
             />
           ))}
         </ScrollView>
