@@ -8,16 +8,16 @@ const [top, bottom] = uprightDip({ pose: { y: 145, armRaise: 12, armPlane: 0, ar
 export const motion: Motion = {
   props: [bars],
   always: {
-    pose: { hipFlex: 0, hipOut: -1, knee: 80, ankle: -30 },
+    pose: { hipFlex: -8, hipOut: -1, knee: 80, ankle: -30 },
     place: { hand: { grip: bars.handle, thumb: 'forward', z: 0 } },
   },
   keys: [
     top,
     {
       ...bottom,
-      name: 'upper arms level',
-      pose: { ...bottom.pose, lean: 20, elbow: 99 },
-      place: { elbow: { from: 'shoulder', x: 11, y: -2.5 } },
+      name: 'upper arms almost level',
+      pose: { ...bottom.pose, lean: 15, elbow: 99 },
+      place: { elbow: { from: 'shoulder', x: 11, y: -6 } },
     },
   ],
   view: { around: 120, above: 12, focus: upperBody },
