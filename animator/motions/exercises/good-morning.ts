@@ -15,6 +15,6 @@ export const motion: Motion = {
     },
     { name: 'bowed', pose: { lean: 72, knee: 24, neckFlex: -10 }, place: { pelvis: { z: -21 } } },
   ],
-  view: { around: 122, above: 12 },
-  formView: { around: -101, above: 21 },
+  view: { around: 93, above: 3 },
+  formView: { around: -83, above: 21 },
 };

@@ -11,5 +11,5 @@ export const motion: Motion = {
     { name: 'knees apart', pause: 0.45, pose: { hipOut: 40 } },
   ],
   view: { around: 72, above: 28, focus: ['pelvis', 'lumbar2', 'shinL', 'shinR'] },
-  formView: { around: 22, above: 18 },
+  formView: { around: -50, above: 42 },
 };

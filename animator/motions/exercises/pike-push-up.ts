@@ -22,6 +22,6 @@ export const motion: Motion = {
       place: { head: { y: 16, z: 75 }, elbow: { x: 33 } },
     },
   ],
-  view: { around: 28, above: -2 },
+  view: { around: 126, above: -5, focus: ['chest1', 'head', 'handL', 'handR'] },
   formView: { around: -92, above: 6 },
 };

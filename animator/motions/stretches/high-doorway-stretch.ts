@@ -27,5 +27,5 @@ export const motion: Motion = {
       place: { chest: { x: 0, z: 16 } },
     },
   ],
-  view: { around: -30, above: 4 },
+  view: { around: -52, above: 4 },
 };

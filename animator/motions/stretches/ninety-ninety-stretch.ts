@@ -75,5 +75,5 @@ export const motion: Motion = {
       },
     },
   ],
-  view: { around: -44, above: 32 },
+  view: { around: 90, above: 36 },
 };
