@@ -3,7 +3,7 @@ import { cobraLift, createLegsFlatPosture, longMat, palmsByChest } from '../shar
 
 export const motion: Motion = {
   props: [longMat],
-  view: { around: 62, above: 10 },
+  view: { around: 102, above: 22 },
   always: createLegsFlatPosture(3),
   keys: [palmsByChest(46), { name: 'cobra', seconds: 3, pose: cobraLift, place: { chest: 'free', elbow: { x: 23 } } }],
 };

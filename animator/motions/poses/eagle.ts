@@ -1,4 +1,4 @@
-import type { Motion, Places } from '../../motion';
+import { skinOf, type Motion, type Places } from '../../motion';
 import { feetTogether } from '../shared/standing-poses';
 
 const hipsWrapped = {
@@ -20,7 +20,7 @@ const footByCalf: Places = {
 export const motion: Motion = {
   range: 'advanced',
   lit: { 'upper-back': 'both', 'rear-shoulder': 'both' },
-  view: { around: 58, above: 8 },
+  view: { around: 66, above: 8 },
   keys: [
     { name: 'knees bent', base: feetTogether(), pose: { lean: 16, knee: 42 } },
     {
@@ -73,10 +73,10 @@ export const motion: Motion = {
         shoulderForward: 31,
       },
       place: {
-        ...footByCalf,
+        kneeL: { x: 5 },
         hipR: { from: 'hipL', y: 0 },
         kneeR: { from: 'kneeL', x: 6, y: 20 },
-        ankleR: { from: 'shinL', x: 10, z: -8 },
+        instepR: { on: skinOf('shinL', [1, 0, -0.6], 6) },
         head: { x: 6 },
         pelvis: { z: -12 },
         elbowL: { rides: 'chest', x: -5, y: 17 },

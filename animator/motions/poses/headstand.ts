@@ -78,5 +78,5 @@ export const motion: Motion = {
       pose: { lean: 180, lowerFlex: 0, neckFlex: 0, hipFlex: 1, hipOut: -2.5, knee: 0 },
     },
   ],
-  view: { around: 54, above: 12 },
+  view: { around: 42, above: 12 },
 };

@@ -1,6 +1,7 @@
-import { floor, sittingOnFloor, skinOf, type Goal, type Motion } from '../../motion';
+import { floor, sittingOnFloor, skinOf, type Goal, type Motion, type Places } from '../../motion';
 
-const lookingDown = { lean: 0, lowerFlex: 12, upperFlex: 8, neckFlex: 20 };
+const lookingDown = { lean: 0, lowerFlex: 14, upperFlex: 8, neckFlex: 16 };
+const leaningForward = { lean: 12, lowerFlex: 20, upperFlex: 10, neckFlex: 0 };
 const rightUp = { hipOutR: 29, hipTurnR: 109, kneeR: 150, ankleR: -50, ankleSideR: -24, shinTurnR: 5 };
 const bothUp = {
   ...rightUp,
@@ -13,10 +14,22 @@ const bothUp = {
   shinTurnL: 16,
 };
 const down: Goal = { on: floor, slides: true };
-const onShin: Goal = { on: skinOf('shin', 'in', 4) };
-const onKnee: Goal = { on: skinOf('knee', 'in', -2) };
-const underLeftFoot: Goal = { on: skinOf('instepL', [1, 0.3, 0]), points: [0.8, 0.15, 0.6] };
-const chestCentred: Goal = { from: 'pelvis', x: 0, z: 7 };
+const chestCentred: Goal = { from: 'pelvis', x: 0 };
+
+// The outer side of a turned-out leg faces down, so these contacts put the palms under the foot and the lower shin.
+const underRightFoot: Places = {
+  handL: { on: skinOf('instepR', [-1, 0.9, 0]) },
+  handR: { on: skinOf('shinR', [-1, 0, 1], 13) },
+  chest: chestCentred,
+};
+const underLeftFoot: Places = {
+  handR: { on: skinOf('instepL', [1, 0.9, 0]) },
+  handL: { on: skinOf('shinL', [1, 0, 1], 13) },
+  chest: chestCentred,
+};
+const cradlingRight = { wrist: 50, pronateL: 35, pronateR: 50, armTurnL: -35, armTurnR: -75 };
+const cradlingLeft = { wrist: 50, pronateR: 35, pronateL: 50, armTurnR: -35, armTurnL: -75 };
+const leftLegForward = { hipOutL: 32, kneeL: 60 };
 
 export const motion: Motion = {
   range: 'advanced',
@@ -25,44 +38,63 @@ export const motion: Motion = {
   always: { pose: { ...lookingDown, turn: 0, tilt: 0, roll: 0, lowerSide: 0, upperSide: 0 } },
   keys: [
     {
-      name: 'right leg turned out',
+      name: 'right foot cradled',
       base: sittingOnFloor(),
-      pose: { hipFlex: 97, hipOut: 38, hipTurn: 76, kneeR: 138, kneeL: 84, ankle: -35 },
-      place: { instep: down, handL: onKnee, handR: onShin },
+      pose: {
+        ...{ ...leaningForward, ...cradlingRight, armRaise: 60, armPlane: 65, armTurnL: -50, elbow: 60 },
+        ...{ ...leftLegForward, hipFlex: 100, hipTurnL: 84, ankle: -35, ankleSide: 0, shinTurn: 0 },
+        ...{ hipOutR: 38, hipTurnR: 100, kneeR: 124 },
+      },
+      place: { ...underRightFoot, heel: 'free', ankleR: { y: 11 }, thighL: down, instepL: down },
+      hands: 'clasp',
     },
     {
       name: 'right foot lifted',
       through: true,
       seconds: 1,
-      pose: { hipFlexR: 100, hipOutR: 40, hipTurnR: 102, kneeR: 142, ankleR: -45, hipOutL: 38, kneeL: 84 },
-      place: { instepR: 'free' },
+      pose: { ...cradlingRight, ...leftLegForward, hipFlexR: 92, hipOutR: 34, hipTurnR: 108, kneeR: 136, ankleR: -45 },
+      place: underRightFoot,
     },
-    { name: 'half lotus', seconds: 0.9, pose: { ...rightUp, hipOutL: 36, kneeL: 86 }, place: { thigh: down } },
+    {
+      name: 'half lotus',
+      seconds: 0.9,
+      pose: { ...cradlingRight, ...leftLegForward, ...rightUp },
+      place: { ...underRightFoot, thigh: down, ankleR: { y: 17, z: 18 } },
+    },
+    {
+      name: 'right foot released',
+      through: true,
+      seconds: 0.7,
+      pose: { ...rightUp, hipOutL: 33, kneeL: 76, pronate: 40, wrist: 20 },
+      place: { handL: { x: 20, y: 28, z: 40 }, handR: { x: -14, y: 24, z: 44 } },
+    },
     {
       name: 'left leg in',
-      seconds: 1,
-      pose: { ...rightUp, hipOutL: 34, kneeL: 100 },
-      place: { handR: onKnee, handL: onShin },
+      through: true,
+      seconds: 0.8,
+      pose: { ...leaningForward, kneeR: 150, hipOutL: 34, kneeL: 112, pronate: 30, wrist: 25 },
+      place: { handL: { x: 8, y: 11, z: 54 }, handR: { x: -26, y: 11, z: 64 } },
+    },
+    {
+      name: 'left foot cradled',
+      seconds: 0.7,
+      pause: 0.2,
+      pose: { ...leaningForward, ...cradlingLeft, kneeR: 150, hipOut: 34, kneeL: 112, ankleL: -40, ankleSideL: -10 },
+      place: { ...underLeftFoot, instepL: 'free', ankleL: { y: 7 } },
+      hands: 'clasp',
     },
     {
       name: 'left foot lifted',
       through: true,
-      seconds: 0.9,
-      pose: { ...rightUp, hipOutL: 32, hipTurnL: 109, kneeL: 116, ankleL: -48, pronateR: 20 },
-      place: { instepL: 'free', handR: { x: -38, y: 21, z: 42 } },
-    },
-    {
-      name: 'left foot cradled',
-      through: true,
-      seconds: 0.7,
-      pose: { ...bothUp, hipTurnL: 109, kneeL: 112, ankleSideL: 8, shinTurnL: 4, pronateR: 10 },
-      place: { handR: underLeftFoot, chest: chestCentred },
+      seconds: 1,
+      pose: { ...cradlingLeft, ...bothUp, hipTurnL: 109, kneeL: 118, ankleSideL: 0, shinTurnL: 4 },
+      place: underLeftFoot,
     },
     {
       name: 'both feet up',
       seconds: 0.9,
-      pose: { ...bothUp, hipTurnL: 109, kneeL: 138, ankleSideL: 10, shinTurnL: 8, pronateR: 10 },
-      place: { handR: underLeftFoot, chest: chestCentred },
+      pose: { ...cradlingLeft, ...bothUp, hipTurnL: 109, ankleSideL: 10, shinTurnL: 8 },
+      place: { ...underLeftFoot, ankleL: { y: 20, z: 24 } },
     },
     {
       name: 'lotus',
@@ -77,5 +109,5 @@ export const motion: Motion = {
       hands: 'pinch',
     },
   ],
-  view: { around: -12, above: 24 },
+  view: { around: 66, above: 32 },
 };

@@ -1,4 +1,6 @@
-import { floor, lyingOnBack, type Motion } from '../../motion';
+import { floor, lyingOnBack, type Goal, type Motion } from '../../motion';
+
+const overWrist: Goal = { from: 'wrist', x: 0, z: -1 };
 
 export const motion: Motion = {
   range: 'advanced',
@@ -8,7 +10,7 @@ export const motion: Motion = {
   keys: [
     {
       name: 'lying',
-      base: lyingOnBack({ kneesBent: true, feet: 27 }),
+      base: lyingOnBack({ kneesBent: true, feet: 25 }),
       place: { hand: { on: floor, x: 28, points: [0.1, 0, 1] } },
     },
     {
@@ -24,21 +26,28 @@ export const motion: Motion = {
       seconds: 1.6,
       pause: 0.3,
       effort: 0,
-      pose: { elbow: 142 },
-      place: { hand: { on: floor, x: 23, z: -63, points: 'forward' }, elbow: { x: 23 } },
+      pose: { shrug: -10 },
+      place: { hand: { on: floor, x: 23, z: -69, points: 'forward' }, elbow: overWrist },
     },
     {
       name: 'bridge',
       seconds: 1.6,
       pause: 0.2,
-      pose: { lowerFlex: -16, upperFlex: -6, hipFlex: 8 },
-      place: { pelvis: 'free' },
+      pose: { lowerFlex: -16, upperFlex: -6, hipFlex: 8, shrug: -10 },
+      place: { pelvis: 'free', elbow: overWrist },
+    },
+    {
+      name: 'pressing up',
+      through: true,
+      seconds: 1.3,
+      pose: { lowerFlex: -30, upperFlex: -22, hipTurn: 0, elbow: 76, neckFlex: 22 },
+      place: { upperBack: 'free', head: 'free', elbow: overWrist },
     },
     {
       name: 'wheel',
-      seconds: 2.6,
-      pose: { lowerFlex: -41, upperFlex: -44, hipFlex: -18, hipTurn: 0, knee: 34, elbow: 0, shrug: 18, neckFlex: -34 },
-      place: { upperBack: 'free', head: 'free' },
+      seconds: 1.5,
+      pose: { lowerFlex: -44, upperFlex: -44, hipTurn: 0, elbow: 10, shrug: 14, neckFlex: -34 },
+      place: { elbow: { from: 'wrist', z: 0 }, shoulder: { from: 'wrist', z: 4 } },
     },
   ],
 };
