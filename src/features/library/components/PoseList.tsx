@@ -11,11 +11,14 @@ import { useAppNavigation } from '@/lib/routes';
 import { toggleItem } from '@/lib/toggle-item';
 import { capitalise, compareNames } from '@/lib/words';
 
-/** Easiest first, then by name. No level chosen means all of them. */
-const posesAt = (levels: Level[]) =>
-  content.poses.all
-    .filter(({ level }) => levels.length === 0 || levels.includes(level))
-    .sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || compareNames(a.englishName, b.englishName));
+/** Easiest first, then by name. */
+const SORTED_POSES = [...content.poses.all].sort(
+  (a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || compareNames(a.englishName, b.englishName),
+);
+
+/** An empty `levels` selects every pose. */
+const filterPoses = (levels: Level[]) =>
+  SORTED_POSES.filter(({ level }) => levels.length === 0 || levels.includes(level));
 
 export function PoseList() {
   const navigation = useAppNavigation();
@@ -37,7 +40,7 @@ export function PoseList() {
       </View>
       <ColumnList
         key={levels.join()}
-        data={posesAt(levels)}
+        data={filterPoses(levels)}
         renderItem={(pose) => (
           <ListRow
             title={pose.englishName}

@@ -5,11 +5,13 @@ import { mediaFor } from '@/db/media';
 import { useAppNavigation } from '@/lib/routes';
 import { compareNames } from '@/lib/words';
 
+const SORTED_STRETCHES = [...content.stretches.all].sort((a, b) => compareNames(a.name, b.name));
+
 export function StretchList() {
   const navigation = useAppNavigation();
   return (
     <ColumnList
-      data={[...content.stretches.all].sort((a, b) => compareNames(a.name, b.name))}
+      data={SORTED_STRETCHES}
       renderItem={(stretch) => (
         <ListRow
           title={stretch.name}
