@@ -9,7 +9,7 @@ const bothUp = {
   hipOutL: 32,
   hipTurnL: 104,
   kneeL: 142,
-  ankleL: -42,
+  ankleL: -56,
   ankleSideL: 18,
   shinTurnL: 16,
 };
@@ -109,5 +109,5 @@ export const motion: Motion = {
       hands: 'pinch',
     },
   ],
-  view: { around: 66, above: 32 },
+  view: { around: -56, above: 34 },
 };

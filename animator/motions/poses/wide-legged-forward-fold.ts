@@ -1,7 +1,7 @@
 import { floor, standing, type Motion } from '../../motion';
 
 export const motion: Motion = {
-  view: { around: 146, above: 4 },
+  view: { around: 44, above: 8 },
   always: { pose: { knee: 3 } },
   keys: [
     { name: 'feet wide', base: standing({ x: 58, toesOut: 0 }), pose: { hipOut: 34, armRaise: 20, armTurn: -12 } },

@@ -29,5 +29,5 @@ export const motion: Motion = {
     },
     { name: 'hips back', seconds: 1.3, pose: toesOut, place: { ...kneesAt(45), pelvis: { x: 0, z: -8 } } },
   ],
-  view: { around: 146, above: 42 },
+  view: { around: 122, above: 14 },
 };

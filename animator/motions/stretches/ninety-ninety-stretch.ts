@@ -75,5 +75,5 @@ export const motion: Motion = {
       },
     },
   ],
-  view: { around: 90, above: 36 },
+  view: { around: -26, above: 28 },
 };
