@@ -57,20 +57,24 @@ export function ClipVideo({ clip, playing, rate, loop = false, seek, onTime, onE
     if (!loop) onEnd?.();
   });
 
+  // Setting the rate starts an iOS player, so it waits until the clip should play.
+  useLayoutEffect(() => {
+    if (running) adjust(player, { playbackRate: rate });
+  }, [player, running, rate]);
+
   useLayoutEffect(() => {
     if (!running) {
       player.pause();
       return;
     }
-    // Setting the rate starts an iOS player, so it waits until the clip should play.
-    adjust(player, { loop, playbackRate: rate });
+    adjust(player, { loop });
     player.play();
     // Phones pause every player in the background and do not start it again.
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active' && (loop || player.currentTime < player.duration)) player.play();
     });
     return () => subscription.remove();
-  }, [player, running, loop, rate, seek?.id]);
+  }, [player, running, loop, seek?.id]);
 
   // The seek follows play(): a browser leaves a play() made during a seek pending, and a pause then rejects it.
   const jump = useEffectEvent(() => {
