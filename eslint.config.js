@@ -48,6 +48,11 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'import/no-default-export': 'error',
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes does not implement it.' },
+        { property: 'groupBy', message: 'Hermes does not implement it.' },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

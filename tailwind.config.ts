@@ -9,6 +9,10 @@ export default {
   darkMode: 'class',
   theme: {
     colors: { ...colours, transparent: 'transparent' },
-    extend: { fontFamily: fonts, borderRadius: { card: `${RADIUS}px` }, maxWidth: { reading: '680px' } },
+    extend: {
+      fontFamily: fonts,
+      borderRadius: { card: `${RADIUS}px` },
+      maxWidth: { reading: '680px', controls: '480px' },
+    },
   },
 } satisfies Config;

@@ -2,7 +2,7 @@ import { clsx, type ClassValue } from 'clsx';
 import { extendTailwindMerge } from 'tailwind-merge';
 
 const merge = extendTailwindMerge({
-  extend: { theme: { borderRadius: ['card'] }, classGroups: { 'max-w': ['max-w-reading'] } },
+  extend: { theme: { borderRadius: ['card'] }, classGroups: { 'max-w': ['max-w-reading', 'max-w-controls'] } },
 });
 
 /** Joins class names. Of two that set the same thing, the later wins. */

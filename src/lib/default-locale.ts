@@ -1,4 +1,4 @@
 import { Settings } from 'luxon';
 
-// Keeps Latin digits on every device, and avoids the slow Intl call that resolves the system locale at start-up.
+// Avoids the slow Intl call that resolves the system locale at start-up.
 Settings.defaultLocale = 'en-GB';

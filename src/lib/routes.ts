@@ -2,7 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** The screens of a tab's stack. They open within whichever tab is showing. */
-export type TabStackRoutes = {
+type TabStackRoutes = {
   /** The tab's own first screen. */
   Home: undefined;
   ExerciseList: { muscleId: string };

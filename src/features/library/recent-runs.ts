@@ -1,12 +1,13 @@
 import { DateTime } from 'luxon';
 
 import type { RecentRun } from '@/db/user-schema';
+import { dedupeBy } from '@/lib/arrays';
 
 /** Each routine's latest run, newest first. */
-export const latestRuns = (runs: RecentRun[]) =>
-  [...runs]
-    .sort((a, b) => Date.parse(b.finishedAt) - Date.parse(a.finishedAt))
-    .filter((run, index, sorted) => sorted.findIndex(({ routineId }) => routineId === run.routineId) === index);
+export function latestRuns(runs: RecentRun[]) {
+  const newestFirst = [...runs].sort((a, b) => Date.parse(b.finishedAt) - Date.parse(a.finishedAt));
+  return dedupeBy(newestFirst, ({ routineId }) => routineId);
+}
 
 /** "Finished today", "Started 3 days ago". */
 export function describeRun({ completed, finishedAt }: RecentRun, today: DateTime) {

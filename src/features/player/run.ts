@@ -1,5 +1,6 @@
 import { entryMs, exitMs, type Movement } from '@/features/routines/movement';
 import { stepMs, toWholeRounds, type Step, type Timeline } from '@/features/routines/timeline';
+import { dedupeBy } from '@/lib/arrays';
 
 /** Back goes to the previous step until this much of the work has passed, and restarts the present one after it. */
 const BACK_WINDOW_MS = 3000;
@@ -55,7 +56,7 @@ export function pendingNotes(run: Run): Movement[] {
   const unread = items
     .map((item) => item.movement)
     .filter(({ id, safetyNote }) => safetyNote && !run.done && !run.acceptedIds.includes(id));
-  return unread.filter(({ id }, index) => unread.findIndex((other) => other.id === id) === index);
+  return dedupeBy(unread, ({ id }) => id);
 }
 
 /** The question that the run is waiting to have answered. */

@@ -69,7 +69,7 @@ interface EquipmentFilterProps {
 /** Five chips that fit one row of the smallest phone and keep their places when chosen. */
 export function EquipmentFilter({ chosen, onToggle }: EquipmentFilterProps) {
   return (
-    <View role="group" aria-label="Equipment" className="max-w-[480px] flex-row flex-wrap gap-1">
+    <View role="group" aria-label="Equipment" className="max-w-controls flex-row flex-wrap gap-1">
       {EQUIPMENT.map((kind) => (
         <EquipmentChip key={kind} kind={kind} chosen={chosen.includes(kind)} onToggle={onToggle} />
       ))}

@@ -7,7 +7,7 @@ import { LiveRegion } from '@/components/ui/live-region';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { Equipment } from '@/data/schema';
-import { toggleItem } from '@/lib/toggle-item';
+import { toggleItem } from '@/lib/arrays';
 import { useAppNavigation } from '@/lib/routes';
 import { counted } from '@/lib/words';
 
@@ -70,7 +70,7 @@ export function MuscleMovements({ muscleId, onMuscleChange }: MuscleMovementsPro
         options={VIEWS}
         value={view}
         onChange={setView}
-        className="mx-4 mb-2 max-w-[480px]"
+        className="mx-4 mb-2 max-w-controls"
       />
       <ColumnList
         key={view}

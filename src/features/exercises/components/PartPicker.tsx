@@ -17,7 +17,7 @@ export const PartPicker = memo(function PartPicker({ muscleId, onChange }: PartP
   const family = familyOf(muscleId);
   if (family.length === 0) return null;
   return (
-    <View role="radiogroup" aria-label="Part of the muscle" className="max-w-[480px] flex-row gap-2">
+    <View role="radiogroup" aria-label="Part of the muscle" className="max-w-controls flex-row gap-2">
       {family.map(({ id, name, parentId }) => {
         const chosen = id === muscleId;
         const label = parentId === null ? `All ${name.toLowerCase()}` : name;

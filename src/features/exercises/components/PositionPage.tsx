@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { NumberedSteps } from '@/components/ui/numbered-steps';
 import { Section } from '@/components/ui/section';
 import { WarningBox } from '@/components/ui/warning-box';
-import type { Stretch, YogaPose } from '@/data/schema';
+import type { Side, Stretch, YogaPose } from '@/data/schema';
 import { capitalise } from '@/lib/words';
 
 import { DetailPage, type Fact } from './DetailPage';
 import { MusclesSection } from './MusclesSection';
 import { Pointer } from './Pointer';
-import { PositionVideo, type Side } from './PositionVideo';
+import { PositionVideo } from './PositionVideo';
 
 interface PositionPageProps {
   movement: Stretch | YogaPose;

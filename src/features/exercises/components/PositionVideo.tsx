@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import type { Side } from '@/data/schema';
 import { mediaFor } from '@/db/media';
 
 import { VideoPanel } from './VideoPanel';
@@ -15,8 +16,6 @@ const SIDES = [
 
 /** The narrowest window that fits the side switcher, Way out, Replay and Pause in one row. */
 const ALL_CONTROLS_MIN_WIDTH = 375;
-
-export type Side = (typeof SIDES)[number]['value'];
 
 interface PositionVideoProps {
   name: string;

@@ -23,7 +23,7 @@ export function Library({ title, segments }: { title: string; segments: Record<s
         options={options}
         value={segment}
         onChange={setSegment}
-        className="mx-4 mb-3 max-w-[480px]"
+        className="mx-4 mb-3 max-w-controls"
       />
       <View key={segment} className="flex-1">
         {segments[segment]}

@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { LEVELS, type Level } from '@/data/schema';
 import { content } from '@/db/content';
 import { mediaFor } from '@/db/media';
+import { toggleItem } from '@/lib/arrays';
 import { useAppNavigation } from '@/lib/routes';
-import { toggleItem } from '@/lib/toggle-item';
 import { capitalise, compareNames } from '@/lib/words';
 
 /** Easiest first, then by name. */
