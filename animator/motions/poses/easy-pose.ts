@@ -42,5 +42,5 @@ export const motion: Motion = {
     },
     { name: 'easy pose', seconds: 0.9, base: crossLegged(), pose: { lean: -2, lowerFlex: 2, tilt: 0 } },
   ],
-  view: { around: 34, above: 17 },
+  view: { around: 55, above: 30 },
 };
