@@ -14,7 +14,7 @@ export const motion: Motion = {
         ...{ turn: 18, lean: 4, tilt: -3, lowerSide: -15, upperSide: -21, kneeR: 2, neckTwist: 62, neckSide: -10 },
         ...{ armRaiseL: 176, armPlaneL: 20, armTurnL: 70, elbowL: 10, pronateL: 90, armTurnR: -50 },
       },
-      place: { ...kneeOverAnkle, handR: { on: skinOf('thighR', 'out', 10) }, elbowR: { x: -35 } },
+      place: { ...kneeOverAnkle, handR: { on: skinOf('thighR', 'out', 3) }, elbowR: { x: -34 } },
     },
   ],
 };
