@@ -13,5 +13,5 @@ export const motion: Motion = {
     { name: 'on the lower chest', pose: { wrist: -10 }, place: { hand: { y: 79, z: -33 }, forearm: { points: 'up' } } },
   ],
   view: { around: 163, above: 38 },
-  formView: { around: 60, above: 26 },
+  formView: { around: 52, above: 9 },
 };

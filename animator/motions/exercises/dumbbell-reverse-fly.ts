@@ -21,5 +21,5 @@ export const motion: Motion = {
     },
   ],
   view: { around: 48, above: 44 },
-  formView: { around: -70, above: 8 },
+  formView: { around: -122, above: 14 },
 };
