@@ -1,7 +1,7 @@
 import { floor, standing, type Motion } from '../../motion';
 
 export const motion: Motion = {
-  view: { around: 44, above: 8 },
+  view: { around: 58, above: 4 },
   always: { pose: { knee: 3 } },
   keys: [
     { name: 'feet wide', base: standing({ x: 58, toesOut: 0 }), pose: { hipOut: 34, armRaise: 20, armTurn: -12 } },
@@ -15,14 +15,14 @@ export const motion: Motion = {
       name: 'palms down',
       through: true,
       seconds: 1.3,
-      pose: { lean: 96, lowerFlex: 16, upperFlex: 8 },
-      place: { hand: { on: floor, x: 20, z: 20, points: 'forward' }, pelvis: { z: -12 } },
+      pose: { lean: 96, lowerFlex: 16, upperFlex: 8, elbow: 8 },
+      place: { hand: { on: floor, x: 20, z: 32, points: 'forward' }, pelvis: { z: -12 } },
     },
     {
       name: 'crown sinking',
       seconds: 1.5,
-      pose: { lean: 112, lowerFlex: 24, upperFlex: 14, neckFlex: 20 },
-      place: { elbow: { x: 22 }, pelvis: { z: -7 } },
+      pose: { lean: 101, lowerFlex: 18, upperFlex: 12, neckFlex: 24, elbow: 35 },
+      place: { elbow: { x: 22 }, pelvis: { z: -6 } },
     },
   ],
 };

@@ -12,5 +12,5 @@ export const motion: Motion = {
     },
     { name: 'hips back', seconds: 1.8, pause: 0.3, place: { pelvis: { z: -33 } } },
   ],
-  view: { around: 34, above: 12 },
+  view: { around: 44, above: 6 },
 };
