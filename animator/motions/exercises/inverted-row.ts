@@ -21,6 +21,6 @@ export const motion: Motion = {
     { name: 'chest to the bar', seconds: 0.7, pose: { ...bladesTogether, lean: -52, elbow: 126 } },
   ],
   view: { around: 162, above: 0 },
-  // From a front oblique angle, the near upright occludes the head.
-  formView: { around: 108, above: 8 },
+  // The near upright occludes the head from a front oblique angle, and the near hand from the side.
+  formView: { around: 120, above: 12 },
 };

@@ -16,6 +16,7 @@ export const motion: Motion = {
       place: { pelvis: 'free' },
     },
   ],
-  view: { around: 122, above: 40 },
+  // The body fully occludes the far hand. Partly occluded, its fingertips look like a hole in the shorts.
+  view: { around: 132, above: 36 },
   formView: { around: 88, above: 8 },
 };
