@@ -1,5 +1,4 @@
 import '../global.css';
-import '@/lib/default-locale';
 
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
