@@ -34,7 +34,7 @@ interface DetailPageProps {
   subtitle?: string;
   facts: readonly Fact[];
   children: ReactNode;
-  /** The sections after `children`. They start below the viewport, so they mount after the video has started. */
+  /** The sections after `children`. On a phone they start below the viewport, so they mount after the video. */
   offScreenSections: ReactNode;
 }
 
