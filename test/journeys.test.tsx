@@ -63,6 +63,15 @@ test('search finds a pose by its Sanskrit name', async () => {
   expect(screen.getByText('Safety note')).toBeOnTheScreen();
 });
 
+test.each(['Bench press', 'Headstand'])('the page of %s gains its off-screen sections after opening', async (name) => {
+  await launchPastNotice();
+  await press('Search');
+  fireEvent.changeText(screen.getByRole('searchbox'), name);
+  await press(card({ title: name }));
+  await wait(500);
+  expect(screen.getByRole('heading', { name: 'Muscles worked' })).toBeOnTheScreen();
+});
+
 test('a routine runs to Done, and is under Recent after a restart', async () => {
   await launchPastNotice();
   await start(first);

@@ -3,7 +3,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '@/app/root';
 import { createDeviceServices } from '@/services/device';
 
-export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Phones reject a string outside <Text>. The test renderer and production web builds accept it. */
+function expectNoStringOutsideText() {
+  const children = screen.root.findAll(({ type }) => type === 'View').flatMap((view) => view.children);
+  expect(children.filter((child) => typeof child === 'string')).toEqual([]);
+}
+
+export async function wait(ms = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  expectNoStringOutsideText();
+}
+
 export const card = ({ title }) => new RegExp(`^${title},`);
 
 export async function press(name, role = 'button') {

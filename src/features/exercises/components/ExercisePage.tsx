@@ -26,7 +26,6 @@ export function ExercisePage({ exercise }: { exercise: Exercise }) {
       ]}
       offScreenSections={
         <>
-          {' '}
           <Section title="Breathing">
             <Pointer icon="swap-vertical">{exercise.breathing}</Pointer>
           </Section>

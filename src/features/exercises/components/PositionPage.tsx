@@ -34,7 +34,6 @@ export function PositionPage({ movement, title, subtitle, fact, children }: Posi
       facts={[fact, { icon: 'timer', label: `${defaultSec} sec${sided ? ' each side' : ''}` }]}
       offScreenSections={
         <>
-          {' '}
           {children}
           <MusclesSection primaryIds={movement.muscleIds} secondaryIds={movement.secondaryMuscleIds} />
         </>
