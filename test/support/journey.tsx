@@ -4,14 +4,15 @@ import { Root } from '@/app/root';
 import { createDeviceServices } from '@/services/device';
 
 /** Phones reject a string outside <Text>. The test renderer and production web builds accept it. */
-function expectNoStringOutsideText() {
-  const children = screen.root.findAll(({ type }) => type === 'View').flatMap((view) => view.children);
-  expect(children.filter((child) => typeof child === 'string')).toEqual([]);
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  if (node.type === 'Text') return [];
+  return (node.children ?? []).flatMap(findStringsOutsideText);
 }
 
 export async function wait(ms = 50) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
-  expectNoStringOutsideText();
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
 }
 
 export const card = ({ title }) => new RegExp(`^${title},`);
