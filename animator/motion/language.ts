@@ -78,7 +78,7 @@ export interface Key extends Posture {
   breath?: { chest?: number; belly?: number };
 }
 
-export type LitSide = Side | 'both';
+type LitSide = Side | 'both';
 
 export interface Motion {
   props?: readonly Prop[];

@@ -7,7 +7,7 @@ import type { Motion } from './language';
 import type { Timing } from './timeline';
 
 /** What the catalogue says of a movement, as far as its picture depends on it. */
-export interface Brief {
+interface Brief {
   timing: Timing;
   primary: readonly string[];
   secondary: readonly string[];

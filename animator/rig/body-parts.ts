@@ -64,7 +64,7 @@ const LIMB_PARTS = {
   instep: leg('foot', [0, 90.5, 10], { reach: 10, ...SOLE }),
 };
 
-export type TrunkPart = keyof typeof TRUNK_PARTS;
+type TrunkPart = keyof typeof TRUNK_PARTS;
 export type LimbPart = keyof typeof LIMB_PARTS;
 export type PartName = TrunkPart | `${LimbPart}${Side}`;
 

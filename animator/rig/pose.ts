@@ -3,7 +3,7 @@ import { shoulderFromWords } from './shoulder';
 import { BONES, SIDES, type Side } from './skeleton';
 
 type LimbWord = Exclude<LimbJoint, 'armLift' | 'armSweep' | 'armSpin'> | 'armRaise' | 'armPlane' | 'armTurn';
-export type SidedWord = TrunkJoint | `${LimbWord}${Side}`;
+type SidedWord = TrunkJoint | `${LimbWord}${Side}`;
 export type SidedPose = Partial<Record<SidedWord, number>>;
 
 /** Anatomical words in degrees. `knee` sets both knees and `kneeL` one; docs/animation.md lists them all. */

@@ -33,7 +33,7 @@ export interface BodyPicture {
 }
 
 /** One frame's muscle mask, in the units of `BodyMasks.width` and `height`. */
-export interface BodyMask {
+interface BodyMask {
   /**
    * The mask's cells, row after row, as runs such as `120.4c`: a count, then `.` for no muscle or a letter, where `a`
    * is the first of `BodyMasks.muscleIds`.

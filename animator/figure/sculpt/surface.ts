@@ -125,7 +125,7 @@ export function blurVectors(surface: Surface, vectors: Float32Array, rounds: num
 }
 
 /** The vertices within so many edges of `seed`. */
-export function grow({ count, neighbourStart, neighbours }: Surface, seed: readonly number[], rings: number) {
+function grow({ count, neighbourStart, neighbours }: Surface, seed: readonly number[], rings: number) {
   const reached = new Uint8Array(count);
   const found = [...seed];
   for (const vertex of seed) reached[vertex] = 1;

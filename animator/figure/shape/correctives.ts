@@ -5,7 +5,7 @@ import type { Pose } from '../../rig/pose';
 import type { Drive } from '../drives';
 import { ellipsoid, type Solid } from './solids';
 
-export interface Corrective {
+interface Corrective {
   drive: Drive;
   pose: Pose;
   /** Bunched muscle or bone that the skin must pass round. */
