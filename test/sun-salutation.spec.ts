@@ -42,7 +42,7 @@ test('every cue follows playback within 0.25 s of its marker', async ({ page }) 
   }
 });
 
-// A seek restores playbackRate, so these tests pause first to keep currentTime at the seek target.
+// Player can reset playbackRate, so these tests pause first to keep currentTime at the seek target.
 test('Skip seeks the video to each next marker', async ({ app, page }) => {
   await app.button('Pause').click();
   for (const markerSec of MARKER_TIMES_SEC.slice(1)) {
